@@ -1,0 +1,26 @@
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Great-circle distance by the haversine formula. */
+export function getDistanceM(from: Coordinate, to: Coordinate): number {
+  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Moves `origin` on its tangent plane, which is accurate over the extent of a ride. */
+export function offsetCoordinate(origin: Coordinate, northM: number, eastM: number): Coordinate {
+  const metresPerDegree = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+  return {
+    lat: origin.lat + northM / metresPerDegree,
+    lon: origin.lon + eastM / (metresPerDegree * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+  };
+}

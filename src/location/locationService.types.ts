@@ -1,0 +1,24 @@
+import type { ReadonlyStore } from '../device/system';
+import type { Coordinate } from '../geo/geometry';
+
+export type LocationAccess = 'undetermined' | 'granted' | 'denied' | 'approximate' | 'servicesOff';
+
+export type GpsSignal = 'off' | 'waiting' | 'good' | 'lost';
+
+export interface LocationState {
+  access: LocationAccess;
+  signal: GpsSignal;
+  /** The last accepted position. */
+  position: Coordinate | null;
+  /** GPS speed capped at 20 m/s, or null once the last fix is 5 s old. */
+  speedMps: number | null;
+}
+
+export interface LocationService {
+  store: ReadonlyStore<LocationState>;
+  /** Reads the permission now and at every return to the foreground. */
+  start(): Promise<void>;
+  requestAccess(): Promise<void>;
+  /** Runs GPS until the first accepted fix or a timeout, to centre the map before a ride. */
+  locateRider(): void;
+}
