@@ -1,4 +1,5 @@
 import type { rides, trackPoints } from '../db/schema/rides';
+import { getLocalDate } from '../format/time';
 
 export type { ModeUsage, Pause } from '../db/schema/rides';
 
@@ -10,11 +11,6 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 500;
 
 type RideIdentity = Pick<Ride, 'id' | 'state' | 'startedAtMs' | 'utcOffsetMin' | 'startSource'>;
-
-/** Returns a date whose UTC fields show the local time at `utcOffsetMin`. */
-export function getLocalDate(timeMs: number, utcOffsetMin: number): Date {
-  return new Date(timeMs + utcOffsetMin * 60_000);
-}
 
 function getDefaultName({ startedAtMs, utcOffsetMin }: RideIdentity): string {
   const hour = getLocalDate(startedAtMs, utcOffsetMin).getUTCHours();
