@@ -1,0 +1,75 @@
+import type { FeatureCollection } from 'geojson';
+
+import type { Pause, TrackPoint } from '../rides/ride';
+import { splitTrack } from '../rides/splitTrack';
+import { createCollection, createDot, createGapLines, createLine, toLonLat } from './routeFeatures';
+import type { MapBounds } from './routeMap.types';
+import { simplifyLines } from './simplifyLines';
+
+export interface SavedRoute {
+  /** Short lines with a `speedRatio` each, the gaps between segments, and both end points. */
+  features: FeatureCollection;
+  bounds: MapBounds;
+}
+
+export const MAX_SAVED_VERTEX_COUNT = 2500;
+
+/** The route is divided into about this many lines, each with the colour of its mean speed. */
+const TARGET_CHUNK_COUNT = 400;
+const MIN_CHUNK_LENGTH = 2;
+/** About 200 m, so that a very short ride still shows its surroundings. */
+const MIN_SPAN_DEG = 0.002;
+
+/** Consecutive chunks share a point, so their lines join. */
+function splitIntoChunks(segment: TrackPoint[], chunkLength: number): TrackPoint[][] {
+  const chunks: TrackPoint[][] = [];
+  for (let index = 0; index < segment.length - 1; index += chunkLength) {
+    chunks.push(segment.slice(index, index + chunkLength + 1));
+  }
+  return chunks;
+}
+
+function getMeanSpeedMps(points: TrackPoint[]): number {
+  return points.reduce((sum, point) => sum + point.speedMps, 0) / points.length;
+}
+
+function getBounds(points: TrackPoint[]): MapBounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lon, lat } of points) {
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  }
+  const lonMargin = Math.max(0, MIN_SPAN_DEG - (east - west)) / 2;
+  const latMargin = Math.max(0, MIN_SPAN_DEG - (north - south)) / 2;
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
+/** `points` must not be empty. */
+export function buildSavedRoute(points: TrackPoint[], pauses: Pause[]): SavedRoute {
+  const segments = splitTrack(points, pauses);
+  const chunkLength = Math.max(MIN_CHUNK_LENGTH, Math.ceil(points.length / TARGET_CHUNK_COUNT));
+  const chunks = segments.flatMap((segment) => splitIntoChunks(segment, chunkLength));
+  const speedsMps = chunks.map(getMeanSpeedMps);
+  const topSpeedMps = speedsMps.reduce((top, speedMps) => Math.max(top, speedMps), 1);
+  const lines = simplifyLines(
+    chunks.map((chunk) => chunk.map(toLonLat)),
+    MAX_SAVED_VERTEX_COUNT,
+  );
+  const segmentEnds = segments.map((segment) =>
+    [segment[0], segment[segment.length - 1]].map(toLonLat),
+  );
+
+  return {
+    bounds: getBounds(points),
+    features: createCollection([
+      ...lines.map((line, index) =>
+        createLine(line, { kind: 'route', speedRatio: speedsMps[index] / topSpeedMps }),
+      ),
+      ...createGapLines(segmentEnds),
+      createDot(points[0], 'start'),
+      createDot(points[points.length - 1], 'end'),
+    ]),
+  };
+}
