@@ -1,4 +1,5 @@
 import type { ReadonlyStore } from '../device/system';
+import type { MonthlyRange } from './batteryHealth';
 
 export interface RangeEstimate {
   /** Distance on a full charge at a mode factor of 1. */
@@ -7,7 +8,15 @@ export interface RangeEstimate {
   rideCount: number;
 }
 
+export interface BatteryHealth {
+  ratedRangeM: number;
+  sampleCount: number;
+  months: MonthlyRange[];
+}
+
 export interface RangeService {
   /** `estimate` is for the pack in the paired board, or null without a board. */
   store: ReadonlyStore<{ estimate: RangeEstimate | null }>;
+  /** Null without a board. */
+  getBatteryHealth(): BatteryHealth | null;
 }
