@@ -11,6 +11,7 @@ const ACCELERATION_MPS2 = 1.1;
 const BRAKING_MPS2 = 1.4;
 const MIN_CORNER_SPEED_MPS = 3;
 const RED_LIGHT_PROBABILITY = 0.3;
+const STOP_LINE_DISTANCE_M = 6;
 const BASE_ALTITUDE_M = 622;
 
 function getWaypoint(index: number): Coordinate {
@@ -63,6 +64,7 @@ export function createRiderMotion(seed: number): RiderMotion {
 
   function getTargetSpeedMps(): number {
     const { lengthM, turnAngleRad } = LEGS[legIndex];
+    if (redLightSec > 0 && lengthM - offsetM < STOP_LINE_DISTANCE_M) return 0;
     const cornerSpeedMps = Math.max(MIN_CORNER_SPEED_MPS, cruiseSpeedMps - 3 * turnAngleRad);
     const endSpeedMps = redLightSec > 0 ? 0 : cornerSpeedMps;
     const brakingDistanceM = Math.max(0, lengthM - offsetM - speedMps - 1);

@@ -21,6 +21,7 @@ export interface LiveRouteState {
   body: FeatureCollection;
   /** The newest points, which change with every fix. */
   tail: FeatureCollection;
+  lastPoint: TrackPoint | null;
 }
 
 export interface LiveRoute {
@@ -55,32 +56,34 @@ function mergeSegments(body: LonLat[][], tail: LonLat[][]): LonLat[][] {
 }
 
 export function createLiveRoute({ recorder }: Dependencies): LiveRoute {
-  const store = createStore(() => ({ body: EMPTY_COLLECTION, tail: EMPTY_COLLECTION }));
+  const store = createStore<LiveRouteState>(() => ({
+    body: EMPTY_COLLECTION,
+    tail: EMPTY_COLLECTION,
+    lastPoint: null,
+  }));
   let bodySegments: LonLat[][] = [];
   let tailSegments: LonLat[][] = [];
-  let lastPoint: TrackPoint | undefined;
 
-  function replaceBody(segments: LonLat[][]): void {
+  function replaceBody(segments: LonLat[][], lastPoint: TrackPoint | null): void {
     bodySegments = segments;
     tailSegments = lastPoint ? [[toLonLat(lastPoint)]] : [];
-    store.setState({ body: createRouteCollection(segments), tail: EMPTY_COLLECTION });
+    store.setState({ body: createRouteCollection(segments), tail: EMPTY_COLLECTION, lastPoint });
   }
 
   function resetRoute(points: TrackPoint[], pauses: Pause[]): void {
-    lastPoint = points.at(-1);
     const segments = splitTrack(points, pauses).map((segment) => segment.map(toLonLat));
-    replaceBody(simplifyLines(segments, COMPACTED_BODY_VERTEX_COUNT));
+    replaceBody(simplifyLines(segments, COMPACTED_BODY_VERTEX_COUNT), points.at(-1) ?? null);
   }
 
   function appendPoint(point: TrackPoint, pauses: Pause[]): void {
+    const { lastPoint } = store.getState();
     if (!lastPoint) return resetRoute([point], pauses);
     if (countVertices(tailSegments) >= MAX_TAIL_VERTEX_COUNT) {
-      replaceBody(mergeSegments(bodySegments, tailSegments));
+      replaceBody(mergeSegments(bodySegments, tailSegments), lastPoint);
     }
     if (isTrackGap(lastPoint, point, pauses)) tailSegments.push([]);
     tailSegments[tailSegments.length - 1].push(toLonLat(point));
-    lastPoint = point;
-    store.setState({ tail: createRouteCollection(tailSegments) });
+    store.setState({ tail: createRouteCollection(tailSegments), lastPoint: point });
   }
 
   recorder.subscribeToTrack((event) => {
