@@ -1,0 +1,125 @@
+import type { BoardService } from '../board/boardService.types';
+import type { Clock } from '../device/clock';
+import type { Ride, TrackPoint } from '../rides/ride';
+import type { RideRepository } from '../rides/rideRepository';
+import { createThumbnailPath } from '../rides/thumbnailPath';
+import { createEntryParser, type Entry } from './entryParser';
+import type { PickedFile } from './fileSystem';
+import {
+  addSkippedEntry,
+  createEmptyResult,
+  type ImportResult,
+  MAX_FILE_BYTES,
+  type StopCause,
+} from './importResult';
+import { startTimeSlice, type TimeSlice } from './timeSlice';
+import { toStoredRide } from './toStoredRide';
+import type { TransferJob } from './transferJob';
+
+const BYTES_PER_READ = 32 * 1024;
+const POINTS_PER_TRANSACTION = 2500;
+
+export interface RideImporter {
+  /** Never rejects: the result names whatever went wrong. */
+  importFile(file: PickedFile, job: TransferJob): Promise<ImportResult>;
+  /** Deletes a long ride whose import was cancelled, failed or died with the process. */
+  deletePartialRides(): void;
+}
+
+export interface ImporterDependencies {
+  clock: Clock;
+  rides: RideRepository;
+  board: Pick<BoardService, 'findBoardBySerial'>;
+}
+
+interface ImportContext {
+  result: ImportResult;
+  signal: AbortSignal;
+  slice: TimeSlice;
+}
+
+export function createRideImporter({ clock, rides, board }: ImporterDependencies): RideImporter {
+  function deletePartialRides(): void {
+    for (const ride of rides.listRidesInStates(['importing'])) rides.deleteRide(ride.id);
+  }
+
+  /** A long ride takes several transactions, and stays hidden as `importing` until the last. */
+  async function storeRide(
+    ride: Ride,
+    points: TrackPoint[],
+    context: ImportContext,
+  ): Promise<void> {
+    if (points.length <= POINTS_PER_TRANSACTION) return rides.insertRide(ride, points);
+    const hiddenState = { state: 'importing' } as const;
+    rides.insertRide({ ...ride, ...hiddenState }, []);
+    for (let index = 0; index < points.length; index += POINTS_PER_TRANSACTION) {
+      await context.slice.yieldIfDue();
+      if (context.signal.aborted) return rides.deleteRide(ride.id);
+      const batch = points.slice(index, index + POINTS_PER_TRANSACTION);
+      rides.appendTrackPoints(ride.id, batch, hiddenState);
+    }
+    rides.updateRide(ride.id, { state: ride.state });
+  }
+
+  async function importEntry(entry: Entry, context: ImportContext): Promise<void> {
+    const { result, signal } = context;
+    if ('skipCause' in entry) return addSkippedEntry(result, entry.skipCause);
+    if (rides.getRide(entry.ride.id)) {
+      result.existingCount += 1;
+      return;
+    }
+    const ride = toStoredRide(entry.ride, clock);
+    const linkedBoard =
+      ride.boardSerial === null ? null : board.findBoardBySerial(ride.boardSerial);
+    const thumbnailPath = createThumbnailPath(entry.points, ride.pauses);
+    await storeRide(
+      { ...ride, boardId: linkedBoard?.id ?? null, thumbnailPath },
+      entry.points,
+      context,
+    );
+    if (!signal.aborted) result.importedCount += 1;
+  }
+
+  async function importEntries(
+    file: PickedFile,
+    { signal, reportProgress }: TransferJob,
+    result: ImportResult,
+  ): Promise<StopCause | null> {
+    const parser = createEntryParser();
+    let readByteCount = 0;
+    for (;;) {
+      const bytes = await file.readBytes(BYTES_PER_READ).catch(() => null);
+      if (!bytes) return 'readFailed';
+      const slice = startTimeSlice(clock);
+      const { entries, stopCause } = parser.parseChunk(bytes);
+      for (const entry of entries) {
+        await slice.yieldIfDue();
+        if (signal.aborted) return 'cancelled';
+        await importEntry(entry, { result, signal, slice });
+      }
+      if (signal.aborted) return 'cancelled';
+      if (stopCause || bytes.length === 0) return stopCause;
+      readByteCount += bytes.length;
+      reportProgress(readByteCount / file.sizeBytes);
+    }
+  }
+
+  return {
+    deletePartialRides,
+
+    async importFile(file, job) {
+      const result = createEmptyResult();
+      if (file.sizeBytes > MAX_FILE_BYTES) return { ...result, stopCause: 'tooLarge' };
+      try {
+        // A partial ride left by a failed write would otherwise count as already here.
+        deletePartialRides();
+        result.stopCause = await importEntries(file, job, result);
+      } catch {
+        result.stopCause = 'writeFailed';
+      }
+      // The values of a foreign file are not skipped rides.
+      const isForeign = result.stopCause === 'notJson' || result.stopCause === 'noRides';
+      return isForeign ? { ...result, skipped: [] } : result;
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { Clock } from '../device/clock';
+
+const MAX_SLICE_MS = 25;
+
+export interface TimeSlice {
+  /** Lets the screen and the recorder run once the slice is used up, then starts the next one. */
+  yieldIfDue(): Promise<void>;
+}
+
+export function startTimeSlice(clock: Clock): TimeSlice {
+  let startedAtMs = clock.getNowMs();
+  return {
+    async yieldIfDue() {
+      if (clock.getNowMs() - startedAtMs < MAX_SLICE_MS) return;
+      await new Promise<void>((resolve) => clock.setDeadline(clock.getNowMs(), resolve));
+      startedAtMs = clock.getNowMs();
+    },
+  };
+}
