@@ -7,8 +7,6 @@ export interface FakeTime extends TimeSource {
   advanceAsync(durationMs: number): Promise<void>;
   /** Moves time forward without running timers, as Android does in the background. */
   skip(durationMs: number): void;
-  /** Drops every timer, as the death of the process does. */
-  clearTimers(): void;
   getTimerCount(): number;
   setUtcOffsetMin(utcOffsetMin: number): void;
 }
@@ -47,7 +45,6 @@ export function createFakeTime(startTimeMs: number, initialUtcOffsetMin = 0): Fa
     getNowMs: () => nowMs,
     getUtcOffsetMin: () => utcOffsetMin,
     getTimerCount: () => timers.size,
-    clearTimers: () => timers.clear(),
 
     startTimer(callback, delayMs) {
       const timer = { dueAtMs: nowMs + delayMs, callback };

@@ -15,12 +15,17 @@ export const HEALTH_STATUSES = ['off', 'pending', 'synced', 'failed', 'denied'] 
 export type HealthStatus = (typeof HEALTH_STATUSES)[number];
 
 /** The parts of a workout that the rider can permit separately. */
-export type WorkoutPart = 'distance' | 'energy' | 'elevation' | 'speed' | 'route';
+export const WORKOUT_PARTS = ['distance', 'energy', 'elevation', 'speed', 'route'] as const;
+export type WorkoutPart = (typeof WORKOUT_PARTS)[number];
 
-/** An `ended` ride awaits Save or Discard and is outside the totals. Discard deletes the row. */
-export type RideState = 'recording' | 'paused' | 'ended' | 'saved';
+/**
+ * An `ended` ride awaits Save or Discard and is outside the totals. Discard deletes the row. An
+ * `importing` ride is hidden until its last point is stored.
+ */
+export type RideState = 'recording' | 'paused' | 'ended' | 'saved' | 'importing';
 
-export type EndReason = 'manual' | 'inactivity' | 'recovery';
+export const END_REASONS = ['manual', 'inactivity', 'recovery'] as const;
+export type EndReason = (typeof END_REASONS)[number];
 
 /** Why Discard is preselected for an ended ride. */
 export type DiscardReason = 'short' | 'vehicle' | 'duplicate';

@@ -22,6 +22,7 @@ export interface Haptics {
 }
 
 export interface SystemUi {
+  accessibility: ReadonlyStore<{ isReduceTransparencyOn: boolean }>;
   /** Opens this app's page in the system settings. */
   openSettings(): void;
   openUrl(url: string): void;

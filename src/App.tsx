@@ -1,0 +1,47 @@
+import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
+import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
+import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
+import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { ServicesContext } from './ServicesContext';
+import { DatabaseErrorScreen } from './shell/ErrorScreens';
+import type { Launch } from './shell/launch';
+import { SplashScreen } from './shell/SplashScreen';
+import { UiProvider } from './ui/UiProvider';
+
+const routes = require.context('./app');
+
+export function App({ launch }: { launch: Launch }): ReactElement {
+  const { services, hasFailed } = useStore(launch.store);
+  const [hasLoadedFonts, fontError] = useFonts({
+    Barlow_500Medium,
+    Barlow_600SemiBold,
+    Barlow_700Bold,
+    BarlowCondensed_600SemiBold,
+  });
+  const areFontsSettled = hasLoadedFonts || fontError !== null;
+
+  if (services && areFontsSettled) {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} />
+      </ServicesContext>
+    );
+  }
+  return (
+    <SafeAreaProvider>
+      <UiProvider theme="system">
+        {hasFailed && areFontsSettled ? (
+          <DatabaseErrorScreen onRetry={launch.retry} />
+        ) : (
+          <SplashScreen />
+        )}
+      </UiProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,2 @@
+export { UnexpectedErrorScreen as ErrorBoundary } from '../shell/ErrorScreens';
+export { RootLayout as default } from '../shell/RootLayout';
