@@ -1,8 +1,9 @@
 import type { Database } from '../src/db/database';
 import { rides as ridesTable } from '../src/db/schema/rides';
 import type { Clock } from '../src/device/clock';
+import { getLocalDate } from '../src/format/time';
 import { buildRideFromFixes } from '../src/recording/buildRideFromFixes';
-import { createEmptyRide, getLocalDate, type Ride, type TrackPoint } from '../src/rides/ride';
+import { createEmptyRide, type Ride, type TrackPoint } from '../src/rides/ride';
 import type { RideRepository } from '../src/rides/rideRepository';
 import { generateRideFixes } from './generateRideFixes';
 

@@ -1,4 +1,4 @@
-import { getLocalDate } from '../ride';
+import { getLocalDate } from '../../format/time';
 
 /**
  * A half-open range of local time, in the epoch of `getLocalDate`. A ride belongs to the period

@@ -3,12 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Database } from '../../db/database';
 import type { Cancel, Clock } from '../../device/clock';
 import type { AppLifecycle, ReadonlyStore } from '../../device/system';
-import { getLocalDate, type Ride } from '../ride';
+import { getLocalDate } from '../../format/time';
+import type { Ride } from '../ride';
 import type { RideRepository } from '../rideRepository';
 import { getMonthPeriod, getRecentWeekPeriods } from './calendarPeriods';
 import { createHistoryQueries, type HistoryTotals, type ListedRide } from './historyQueries';
 
 export type HistoryItem =
+  | { type: 'reviewHeading'; key: string; rideCount: number }
   | { type: 'review'; key: string; ride: Ride }
   | { type: 'month'; key: string; localStartMs: number; distanceM: number }
   | { type: 'ride'; key: string; ride: ListedRide };
@@ -69,9 +71,12 @@ export function createRideHistory(dependencies: Dependencies): RideHistory {
   }
 
   function listReviewItems(): HistoryItem[] {
-    return rides
-      .listRidesInStates(['ended'])
-      .map((ride) => ({ type: 'review', key: `review:${ride.id}`, ride }));
+    const endedRides = rides.listRidesInStates(['ended']);
+    if (endedRides.length === 0) return [];
+    return [
+      { type: 'reviewHeading', key: 'reviewHeading', rideCount: endedRides.length },
+      ...endedRides.map((ride) => ({ type: 'review', key: `review:${ride.id}`, ride }) as const),
+    ];
   }
 
   function refreshIfStale(): void {

@@ -1,0 +1,1 @@
+export { RideMapScreen as default } from '../../../rides/detail/RideMapScreen';

@@ -1,0 +1,40 @@
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { area, curveMonotoneX } from 'd3-shape';
+
+import type { ChartSample } from './chartSamples';
+import type { ChartSeries } from './chartSeries';
+
+export interface ChartGeometry {
+  /** From ride duration in seconds to pt. */
+  xScale: ScaleLinear<number, number>;
+  /** From the series' value to pt. */
+  yScale: ScaleLinear<number, number>;
+  linePath: string;
+  areaPath: string;
+}
+
+/** Keeps the stroke inside the drawing. */
+const STROKE_MARGIN = 2;
+
+export function createChartGeometry(
+  series: ChartSeries,
+  samples: ChartSample[],
+  { durationSec, width }: { durationSec: number; width: number },
+): ChartGeometry {
+  const xScale = scaleLinear([0, durationSec], [0, width]).clamp(true);
+  const yScale = scaleLinear(series.domain, [series.height - STROKE_MARGIN, STROKE_MARGIN]);
+  const vertices = samples.flatMap((sample): [number, number][] => {
+    const value = series.getValue(sample);
+    return value === null ? [] : [[xScale(sample.durationSec), yScale(value)]];
+  });
+  const shape = area()
+    .curve(curveMonotoneX)
+    .y0(series.height)
+    .y1(([, y]) => y);
+  return {
+    xScale,
+    yScale,
+    linePath: shape.lineY1()(vertices) ?? '',
+    areaPath: shape(vertices) ?? '',
+  };
+}
