@@ -1,0 +1,1 @@
+export { RideScreen as default } from '../../recording/screen/RideScreen';
