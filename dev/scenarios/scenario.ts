@@ -11,6 +11,8 @@ export interface Scenario {
   path: string | ((context: DevContext) => string);
   /** Runs before the first screen renders. */
   prepare?: (context: DevContext) => void | Promise<void>;
+  /** Holds the launch on the splash screen until it resolves, or fails the launch. */
+  beforeLaunch?: () => Promise<void>;
   /** Accessibility labels of the controls to press, in order, once the screen shows. */
   presses?: string[];
   /** The accessibility label or exact text to scroll into view, after the presses. */

@@ -16,7 +16,8 @@ function RootStack(): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* A full-screen back swipe would compete with chart scrubbing and map panning. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

@@ -1,0 +1,21 @@
+import type { Scenario } from './scenario';
+
+export const appScenarios: Scenario[] = [
+  { name: 'app-splash', path: '/', beforeLaunch: () => new Promise(() => {}) },
+  {
+    name: 'app-database-error',
+    path: '/',
+    beforeLaunch: () => Promise.reject(new Error('Simulated failure to open the database')),
+  },
+  {
+    name: 'app-unexpected-error',
+    path: '/ride',
+    prepare({ services, fakes }) {
+      fakes.locationSource.setAccess('granted');
+      services.RouteMap = () => {
+        throw new Error('Simulated render failure');
+      };
+    },
+  },
+  { name: 'app-unknown-route', path: '/no-such-screen' },
+];
