@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../ui/Card';
+import { Illustration } from '../ui/Illustration';
+import { Text } from '../ui/Text';
+import { useIsLargeText, useTheme } from '../ui/theme';
+import { RADII, SPACING } from '../ui/tokens';
+import type { PermissionStep } from './permissionStep';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+export function PermissionCard({ step }: { step: PermissionStep }): ReactElement {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isCompact = isLargeText || height < COMPACT_WINDOW_HEIGHT;
+  return (
+    <Card style={[styles.card, !isCompact && styles.spaciousCard]}>
+      <View style={styles.illustration}>
+        <Illustration
+          name={step.illustration}
+          height={Math.round(height * (isCompact ? 0.2 : 0.28))}
+        />
+      </View>
+      <View style={styles.copy}>
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+          {step.title}
+        </Text>
+        <Text tone="textSecondary">{step.message}</Text>
+      </View>
+      <View style={[styles.note, { borderColor: colors.hairline }]}>
+        {!isLargeText && <step.note.icon size={20} color={colors.accentText} />}
+        <Text variant="caption" style={styles.noteText}>
+          {step.note.text}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.md, borderRadius: RADII.panel },
+  spaciousCard: { gap: SPACING.lg, padding: SPACING.xl },
+  illustration: { flexGrow: 1, justifyContent: 'center' },
+  copy: { gap: SPACING.xs },
+  note: { flexDirection: 'row', gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
+  noteText: { flex: 1 },
+});
