@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BatteryHealthCard } from '../../range/BatteryHealthCard';
+import { useSetting } from '../../settings/useSetting';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { Statistic } from '../../ui/Statistic';
+import { SPACING } from '../../ui/tokens';
+import { getBoardName } from '../boardLabels';
+import { BoardActions } from './BoardActions';
+import { BoardNotices } from './BoardNotices';
+import { ConnectionStatus } from './ConnectionStatus';
+import { BatterySection, BoardSection } from './DiagnosticsSections';
+import { formatOdometer } from './formatBoardValues';
+import { useBoardState } from './useBoardState';
+
+export function DiagnosticsScreen(): ReactElement {
+  const board = useBoardState((state) => state.board);
+  const units = useSetting('units');
+
+  if (!board) {
+    return (
+      <Screen title="Diagnostics" isPushed>
+        <EmptyState
+          illustration="board"
+          title="No board paired"
+          message="Pair a board to see its mileage, firmware and battery health."
+          action={{ label: 'Scan for board', onPress: () => router.replace('/scan') }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Diagnostics" isPushed>
+      <Card style={styles.summary}>
+        <ConnectionStatus detail={getBoardName(board)} />
+        <Statistic
+          label="Total mileage"
+          measurement={formatOdometer(board.odometerKm, units)}
+          size={56}
+        />
+      </Card>
+      <BoardNotices />
+      <BoardSection board={board} />
+      <BatterySection board={board} />
+      <BatteryHealthCard />
+      <BoardActions boardName={getBoardName(board)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+});
