@@ -1,23 +1,12 @@
-import type { Database } from '../src/db/database';
-import { rides as ridesTable } from '../src/db/schema/rides';
 import type { Clock } from '../src/device/clock';
 import { getLocalDate } from '../src/format/time';
 import { buildRideFromFixes } from '../src/recording/buildRideFromFixes';
-import { createEmptyRide, type Ride, type TrackPoint } from '../src/rides/ride';
-import type { RideRepository } from '../src/rides/rideRepository';
+import type { RideWithTrack } from '../src/recording/endedRide';
+import { createEmptyRide, type Ride } from '../src/rides/ride';
+import type { Services } from '../src/services';
 import { generateRideFixes } from './generateRideFixes';
 
-interface Dependencies {
-  database: Database;
-  clock: Clock;
-  rides: RideRepository;
-  createId(): string;
-}
-
-interface RecordedRide {
-  ride: Ride;
-  points: TrackPoint[];
-}
+type Dependencies = Pick<Services, 'clock' | 'rides'>;
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -25,17 +14,16 @@ const DEFAULT_DURATION_SEC = 724;
 const METRES_PER_BATTERY_PCT = 220;
 /** Older samples have statistics and a thumbnail only, so that thousands load in seconds. */
 const TRACKED_RIDE_COUNT = 48;
-const ROWS_PER_INSERT = 250;
 
 /** The samples repeat this list, newest first. Without `name`, a ride has the default name. */
 const ROUTINES = [
-  { minuteOfDay: 8 * 60 + 12, durationSec: 724 },
+  { minuteOfDay: 8 * 60 + 12, durationSec: 604 },
   { minuteOfDay: 18 * 60 + 40, durationSec: 2046, name: 'River loop' },
-  { minuteOfDay: 8 * 60 + 5, durationSec: 781 },
-  { minuteOfDay: 17 * 60 + 52, durationSec: 1263 },
-  { minuteOfDay: 10 * 60 + 30, durationSec: 2470, name: 'Across town' },
-  { minuteOfDay: 14 * 60 + 18, durationSec: 468 },
-  { minuteOfDay: 7 * 60 + 48, durationSec: 955 },
+  { minuteOfDay: 8 * 60 + 5, durationSec: 547 },
+  { minuteOfDay: 17 * 60 + 52, durationSec: 463 },
+  { minuteOfDay: 10 * 60 + 30, durationSec: 1270, name: 'Across town' },
+  { minuteOfDay: 14 * 60 + 18, durationSec: 318 },
+  { minuteOfDay: 7 * 60 + 48, durationSec: 655 },
 ];
 
 /** Days between consecutive samples. The length is coprime with that of `ROUTINES`. */
@@ -43,7 +31,7 @@ const CASUAL_DAY_GAPS = [1, 1, 2, 1, 4, 1, 1, 3, 1, 5, 1, 2, 1];
 /** About 5,000 rides in ten years. */
 const COMMUTER_DAY_GAPS = [1, 0, 1, 0, 1, 0, 1, 2, 0, 1, 0, 2];
 
-function recordRide(startedAtMs: number, durationSec: number, seed: number): RecordedRide {
+function recordRide(startedAtMs: number, durationSec: number): RideWithTrack {
   const { ride, points } = buildRideFromFixes({
     id: '',
     startSource: 'manual',
@@ -51,7 +39,7 @@ function recordRide(startedAtMs: number, durationSec: number, seed: number): Rec
     endedAtMs: startedAtMs + durationSec * 1000,
     utcOffsetMin: 0,
     pauses: [],
-    fixes: generateRideFixes({ startTimeMs: startedAtMs, durationSec, seed }),
+    fixes: generateRideFixes({ startTimeMs: startedAtMs, durationSec, seed: durationSec }),
     riderWeightKg: 75,
   });
   const startBatteryPct = 93;
@@ -59,10 +47,16 @@ function recordRide(startedAtMs: number, durationSec: number, seed: number): Rec
   return { ride: { ...ride, startBatteryPct, endBatteryPct: startBatteryPct - usedPct }, points };
 }
 
+/** Returns an unused UUID derived from `seed`, so that samples are reproducible. */
+function createSampleId({ rides }: Pick<Dependencies, 'rides'>, seed: number): string {
+  const id = `00000000-0000-4000-9000-${seed.toString(16).padStart(12, '0')}`;
+  return rides.getRide(id) ? createSampleId({ rides }, seed + 1) : id;
+}
+
 /** Returns `source` as a saved ride with a new ID, start time and default name. */
-function copyRide({ clock, createId }: Dependencies, source: Ride, startedAtMs: number): Ride {
+function copyRide({ clock, rides }: Dependencies, source: Ride, startedAtMs: number): Ride {
   const identity = {
-    id: createId(),
+    id: createSampleId({ rides }, startedAtMs),
     state: 'saved',
     startedAtMs,
     utcOffsetMin: clock.getUtcOffsetMin(startedAtMs),
@@ -92,7 +86,7 @@ export function insertSampleRide(services: Dependencies, changes: Partial<Ride> 
   const durationSec = changes.durationSec ?? DEFAULT_DURATION_SEC;
   const startedAtMs =
     changes.startedAtMs ?? services.clock.getNowMs() - durationSec * 1000 - 60 * MINUTE_MS;
-  const recorded = recordRide(startedAtMs, durationSec, durationSec);
+  const recorded = recordRide(startedAtMs, durationSec);
   const ride = { ...copyRide(services, recorded.ride, startedAtMs), ...changes };
   services.rides.insertRide(ride, recorded.points);
   return ride;
@@ -100,23 +94,17 @@ export function insertSampleRide(services: Dependencies, changes: Partial<Ride> 
 
 /** Stores `rideCount` saved rides that lead up to today. */
 export function insertSampleRides(services: Dependencies, rideCount: number): void {
-  const templates = ROUTINES.slice(0, rideCount).map(({ durationSec }) =>
-    recordRide(0, durationSec, durationSec),
+  const recordings = ROUTINES.slice(0, rideCount).map(({ durationSec }) =>
+    recordRide(0, durationSec),
   );
-  const samples = getStartTimesMs(services.clock, rideCount).map((startedAtMs, index) => {
-    const ride = copyRide(services, templates[index % ROUTINES.length].ride, startedAtMs);
-    return { ...ride, name: ROUTINES[index % ROUTINES.length].name ?? ride.name };
-  });
-
-  for (let index = TRACKED_RIDE_COUNT; index < rideCount; index += ROWS_PER_INSERT) {
-    const rows = samples.slice(index, index + ROWS_PER_INSERT);
-    services.database.insert(ridesTable).values(rows).run();
-  }
-  samples.slice(0, TRACKED_RIDE_COUNT).forEach((ride, index) => {
-    const points = templates[index % ROUTINES.length].points.map((point) => ({
-      ...point,
-      timeMs: ride.startedAtMs + point.timeMs,
-    }));
-    services.rides.insertRide(ride, points);
+  getStartTimesMs(services.clock, rideCount).forEach((startedAtMs, index) => {
+    const routineIndex = index % ROUTINES.length;
+    const recording = recordings[routineIndex];
+    const ride = copyRide(services, recording.ride, startedAtMs);
+    const points = index < TRACKED_RIDE_COUNT ? recording.points : [];
+    services.rides.insertRide(
+      { ...ride, name: ROUTINES[routineIndex].name ?? ride.name },
+      points.map((point) => ({ ...point, timeMs: startedAtMs + point.timeMs })),
+    );
   });
 }
