@@ -76,6 +76,8 @@ export async function startPreview({
       const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...options });
       page.setDefaultTimeout(ACTION_TIMEOUT_MS);
       const errors = await collectErrors(page);
+      // Cuts off Fast Refresh, so that an edit cannot reload the page in the middle of a run.
+      await page.routeWebSocket(/./, () => {});
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       const query = new URLSearchParams({ ...parameters, tiles: tileServer.origin });
