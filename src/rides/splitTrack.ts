@@ -1,4 +1,5 @@
 import { getDistanceM } from '../geo/geometry';
+import { isAcrossPause } from '../recording/pauses';
 import type { Pause, TrackPoint } from './ride';
 
 const MIN_SIGNAL_GAP_MS = 20_000;
@@ -10,10 +11,7 @@ export function isTrackGap(previous: TrackPoint, next: TrackPoint, pauses: Pause
   const isSignalGap =
     next.timeMs - previous.timeMs > MIN_SIGNAL_GAP_MS &&
     getDistanceM(previous, next) > MIN_SIGNAL_GAP_M;
-  return (
-    isSignalGap ||
-    pauses.some(({ startedAtMs }) => previous.timeMs <= startedAtMs && startedAtMs < next.timeMs)
-  );
+  return isSignalGap || isAcrossPause(previous, next, pauses);
 }
 
 /** Splits `points` into continuous, non-empty segments at pauses and signal gaps. */

@@ -1,0 +1,133 @@
+import type { LocationAccess } from '../../src/location/locationService.types';
+import type { DevContext } from '../devContext';
+import { pairBoard } from '../pairBoard';
+import { changeLocationAccess } from '../simulator/controls/rider';
+import type { Scenario } from './scenario';
+
+const RIDE_DURATION_SEC = 335;
+
+function createScenario(name: string, prepare?: Scenario['prepare'], presses?: string[]): Scenario {
+  return { name, path: '/ride', prepare, presses };
+}
+
+function createAccessScenario(name: string, access: LocationAccess): Scenario {
+  return createScenario(name, (context) => changeLocationAccess(context, access));
+}
+
+function advanceSeconds({ fakes }: DevContext, durationSec: number): Promise<void> {
+  return fakes.time.advanceAsync(durationSec * 1000);
+}
+
+async function recordRide(context: DevContext, durationSec = RIDE_DURATION_SEC): Promise<void> {
+  await context.services.location.requestAccess();
+  context.services.recorder.startRide();
+  context.rider.startMoving();
+  await advanceSeconds(context, durationSec);
+}
+
+async function recordRideWithBoard(context: DevContext, batteryPct = 74): Promise<void> {
+  await pairBoard(context, { batteryPct, mode: 'Pro' });
+  await recordRide(context);
+}
+
+async function startMonitoring(context: DevContext): Promise<void> {
+  await context.services.location.requestAccess();
+  context.services.settings.updateSettings({ autoStart: true });
+  await advanceSeconds(context, 5);
+}
+
+/** Travels outside the tile bounds, in place of the simulated rider. */
+function emitDistantFixes(
+  { fakes, rider }: DevContext,
+  legLengthM: number,
+  speedMps: number,
+): void {
+  rider.setHasSignal(false);
+  for (const bearingDeg of [20, 75, 10, 320]) {
+    fakes.locationSource.emitFixes({ distanceM: legLengthM, speedMps, bearingDeg });
+  }
+}
+
+async function endRide(context: DevContext, durationSec: number): Promise<void> {
+  await recordRide(context, durationSec);
+  context.services.recorder.endRide();
+}
+
+const screenScenarios = [
+  createScenario('ride-first-visit'),
+  createAccessScenario('ride-location-denied', 'denied'),
+  createAccessScenario('ride-location-approximate', 'approximate'),
+  createAccessScenario('ride-location-services-off', 'servicesOff'),
+  createAccessScenario('ride-waiting-for-gps', 'granted'),
+  createScenario('ride-ready', async (context) => {
+    await pairBoard(context);
+    await context.services.location.requestAccess();
+    context.services.location.locateRider();
+    await advanceSeconds(context, 2);
+  }),
+  createScenario('ride-monitoring', startMonitoring),
+  createScenario('ride-recording', async (context) => {
+    context.services.settings.updateSettings({ autoStart: true });
+    await recordRideWithBoard(context);
+  }),
+  createScenario('ride-paused', async (context) => {
+    await recordRideWithBoard(context);
+    context.services.recorder.pauseRide();
+    context.rider.stopMoving();
+    await advanceSeconds(context, 10);
+  }),
+  createScenario('ride-signal-lost', async (context) => {
+    await recordRideWithBoard(context);
+    context.rider.setHasSignal(false);
+    await advanceSeconds(context, 10);
+  }),
+  createScenario('ride-signal-regained', async (context) => {
+    await recordRide(context);
+    context.rider.setHasSignal(false);
+    await advanceSeconds(context, 22);
+    context.rider.setHasSignal(true);
+    await advanceSeconds(context, 8);
+  }),
+  createScenario('ride-board-lost', async (context) => {
+    await recordRideWithBoard(context);
+    context.fakes.boardLink.board.stop();
+    await advanceSeconds(context, 3);
+  }),
+  createScenario('ride-return-range', async (context) => {
+    context.services.settings.updateSettings({ roundTrip: true });
+    await recordRideWithBoard(context, 9);
+  }),
+  createScenario('ride-offline-grid', async (context) => {
+    await recordRide(context, 0);
+    emitDistantFixes(context, 110, 7);
+  }),
+  createScenario('ride-storage-failure', async (context) => {
+    await recordRideWithBoard(context);
+    context.setIsStorageFailing(true);
+    await advanceSeconds(context, 15);
+  }),
+];
+
+const summaryScenarios = [
+  createScenario('summary-normal', (context) => endRide(context, 560)),
+  createScenario('summary-discard-confirmation', (context) => endRide(context, 560), ['Discard']),
+  createScenario('summary-short', (context) => endRide(context, 14)),
+  createScenario('summary-auto-ended', async (context) => {
+    context.services.settings.updateSettings({ autoEnd: true });
+    await recordRide(context);
+    context.rider.stopMoving();
+    await advanceSeconds(context, 200);
+  }),
+  createScenario('summary-recovered', async (context) => {
+    await recordRide(context);
+    await context.relaunch(30 * 60_000);
+  }),
+  createScenario('summary-vehicle', async (context) => {
+    context.rider.setHasSignal(false);
+    await startMonitoring(context);
+    emitDistantFixes(context, 1900, 25);
+    context.services.recorder.endRide();
+  }),
+];
+
+export const rideScenarios: Scenario[] = [...screenScenarios, ...summaryScenarios];

@@ -1,0 +1,49 @@
+import { toLonLat } from '../../src/map/routeFeatures';
+import { buildSavedRoute, MAX_SAVED_VERTEX_COUNT } from '../../src/map/savedRoute';
+import { buildTrackPoints } from '../support/buildRide';
+import { generateTrack, getLines, getTotalLengthM } from './mapSupport';
+
+test('a ride of ten hours has a bounded number of vertices', () => {
+  const { features } = buildSavedRoute(generateTrack(10 * 3600), []);
+
+  expect(getLines('route', features).flat().length).toBeLessThanOrEqual(MAX_SAVED_VERTEX_COUNT);
+});
+
+test('the lines cover the whole track', () => {
+  const { features } = buildSavedRoute(buildTrackPoints(1002), []);
+
+  expect(getTotalLengthM(getLines('route', features))).toBeCloseTo(5005, 0);
+});
+
+test('each line carries its speed as a share of the top speed', () => {
+  const points = buildTrackPoints(100).map((point, index) => ({
+    ...point,
+    speedMps: index < 50 ? 2 : 8,
+  }));
+  const ratios = buildSavedRoute(points, [])
+    .features.features.filter(({ properties }) => properties.kind === 'route')
+    .map(({ properties }) => properties.speedRatio);
+
+  expect([ratios[0], ratios.at(-1)]).toEqual([0.25, 1]);
+});
+
+test('dots mark the first and the last point', () => {
+  const points = buildTrackPoints(100);
+  const dots = buildSavedRoute(points, []).features.features.filter(
+    ({ geometry }) => geometry.type === 'Point',
+  );
+
+  expect(dots).toMatchObject([
+    { properties: { kind: 'start' }, geometry: { coordinates: toLonLat(points[0]) } },
+    { properties: { kind: 'end' }, geometry: { coordinates: toLonLat(points[99]) } },
+  ]);
+});
+
+test('a single point has bounds with an area', () => {
+  const [west, south, east, north] = buildSavedRoute(buildTrackPoints(1), []).bounds;
+
+  expect([east - west, north - south]).toEqual([
+    expect.closeTo(0.002, 6),
+    expect.closeTo(0.002, 6),
+  ]);
+});

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { flushPromises } from '../../dev/fakes/fakeTime';
+import { createTestApp, type TestApp } from '../support/createTestApp';
+import { renderApp } from '../support/renderApp';
+
+export async function pressButton(name: string) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await act(flushPromises);
+}
+
+/** Opens the Ride tab with location granted. */
+export async function openRideScreen(settings = {}) {
+  const app = await createTestApp({ settings });
+  await app.services.location.requestAccess();
+  await renderApp(app, '/ride');
+  return app;
+}
+
+export async function startRide(settings = {}) {
+  const app = await openRideScreen(settings);
+  await pressButton('Start');
+  return app;
+}
+
+export function travelDistance({ fakes }: TestApp, distanceM: number, speedMps = 5) {
+  return act(async () => fakes.locationSource.emitFixes({ distanceM, speedMps }));
+}
