@@ -1,4 +1,14 @@
 import type { ControlGroup } from '../controlGroup';
+import { boardControls } from './board';
+import { healthControls } from './health';
+import { historyControls } from './history';
 import { phoneControls } from './phone';
+import { riderControls } from './rider';
 
-export const CONTROL_GROUPS: ControlGroup[] = [phoneControls];
+export const CONTROL_GROUPS: ControlGroup[] = [
+  ...riderControls,
+  ...boardControls,
+  historyControls,
+  healthControls,
+  phoneControls,
+];
