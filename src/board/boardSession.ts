@@ -3,7 +3,7 @@ import type { Board, BoardReadings } from './boardService.types';
 import { NO_READINGS } from './boardStore';
 import type { GattClient } from './gattClient';
 import * as codec from './protocol/codec';
-import type { CharacteristicName } from './protocol/uuids';
+import type { CharacteristicName, WritableName } from './protocol/uuids';
 
 export type BoardIdentity = Pick<
   Board,
@@ -16,7 +16,8 @@ export interface BoardSession {
   getReadings(): BoardReadings;
   /** Reads the characteristic again and reports the result. Rejects if the read fails. */
   refreshReading(name: ReadingName): Promise<void>;
-  writeValue: GattClient['writeValue'];
+  /** Calls `shouldWrite` at the last moment, and for a mode after reading the speed again. */
+  writeValue(name: WritableName, value: Uint8Array, shouldWrite: () => boolean): Promise<void>;
 }
 
 type ReadingDecoder = (bytes: Uint8Array, model: BoardModel | null) => Partial<BoardReadings>;
@@ -96,6 +97,11 @@ export async function startBoardSession(
     identity,
     getReadings: () => readings,
     refreshReading: async (name) => reportValue(name, await client.readValue(name)),
-    writeValue: client.writeValue,
+    writeValue: (name, value, shouldWrite) =>
+      client.writeValue(name, value, async (readValue) => {
+        // A missed notification must not let a mode change through at speed.
+        if (name === 'mode') reportValue('speed', await readValue('speed'));
+        return shouldWrite();
+      }),
   };
 }

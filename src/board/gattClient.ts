@@ -4,6 +4,8 @@ import type { ControlSupport } from './boardService.types';
 import { createGattQueue } from './gattQueue';
 import { CHARACTERISTIC_UUIDS, type CharacteristicName, type WritableName } from './protocol/uuids';
 
+type ValueReader = (name: CharacteristicName) => Promise<Uint8Array>;
+
 /** One connection, addressed by characteristic name, with queued and timed operations. */
 export interface GattClient {
   /** Connects and discovers the characteristics. */
@@ -12,8 +14,15 @@ export interface GattClient {
   getSupport(name: WritableName): ControlSupport;
   /** An absent characteristic reads as an empty value. */
   readValue(name: CharacteristicName, timeoutMs?: number): Promise<Uint8Array>;
-  /** Calls `shouldWrite` at the front of the queue, and writes only if it returns true. */
-  writeValue(name: WritableName, value: Uint8Array, shouldWrite: () => boolean): Promise<void>;
+  /**
+   * Calls `shouldWrite` at the front of the queue, and writes only if it resolves to true. No other
+   * operation runs between a read that it makes and the write.
+   */
+  writeValue(
+    name: WritableName,
+    value: Uint8Array,
+    shouldWrite: (readValue: ValueReader) => Promise<boolean>,
+  ): Promise<void>;
   /** Does nothing unless the characteristic notifies. */
   subscribeToValue(name: CharacteristicName, listener: (value: Uint8Array) => void): void;
   close(): void;
@@ -52,6 +61,11 @@ export function createGattClient({ boardLink, clock, bleId, onLoss }: Options): 
     return characteristics.find(({ uuid }) => uuid === CHARACTERISTIC_UUIDS[name]);
   }
 
+  async function readWithoutQueue(name: CharacteristicName): Promise<Uint8Array> {
+    if (!findCharacteristic(name)) return new Uint8Array();
+    return connection.readValue(CHARACTERISTIC_UUIDS[name]);
+  }
+
   return {
     close,
     isClosed: () => isClosed,
@@ -70,14 +84,13 @@ export function createGattClient({ boardLink, clock, bleId, onLoss }: Options): 
       return characteristic.isWritable ? 'writable' : 'readOnly';
     },
 
-    async readValue(name, timeoutMs = OPERATION_TIMEOUT_MS) {
-      if (!findCharacteristic(name)) return new Uint8Array();
-      return queue.enqueue(() => connection.readValue(CHARACTERISTIC_UUIDS[name]), timeoutMs);
-    },
+    readValue: (name, timeoutMs = OPERATION_TIMEOUT_MS) =>
+      queue.enqueue(() => readWithoutQueue(name), timeoutMs),
 
     writeValue: (name, value, shouldWrite) =>
       queue.enqueue(async () => {
-        if (shouldWrite()) await connection.writeValue(CHARACTERISTIC_UUIDS[name], value);
+        const isAllowed = await shouldWrite(readWithoutQueue);
+        if (isAllowed && !isClosed) await connection.writeValue(CHARACTERISTIC_UUIDS[name], value);
       }, OPERATION_TIMEOUT_MS),
 
     subscribeToValue(name, listener) {

@@ -68,14 +68,9 @@ export function sendCommand({ clock, connector, session }: Dependencies, command
     cleanups.push(clock.setDeadline(clock.getNowMs() + READ_BACK_INTERVAL_MS, readBack));
   }
 
-  async function writeCommand(): Promise<void> {
-    // A missed notification must not let a mode change through at speed.
-    if (command.name === 'mode') await session.refreshReading('speed');
-    await session.writeValue(command.name, command.value, beginWrite);
-  }
-
   // A write that fails or outlasts the command may still have been applied, so it is read back too.
-  void writeCommand()
+  void session
+    .writeValue(command.name, command.value, beginWrite)
     .catch(() => finish('noResponse'))
     .then(() => (isWritten ? readBack() : undefined));
   return cancel;
