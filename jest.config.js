@@ -7,7 +7,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|lucide-react-native|d3-|internmap))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|lucide-react-native|d3-|internmap|three/src))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
