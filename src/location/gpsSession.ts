@@ -18,7 +18,7 @@ interface Dependencies {
   onFixes: FixListener;
 }
 
-const RETRY_INTERVAL_MS = 5000;
+const RETRY_INTERVAL_MS = 1000;
 
 export function createGpsSession(dependencies: Dependencies): GpsSession {
   const { locationSource, clock, lifecycle, onFixes } = dependencies;

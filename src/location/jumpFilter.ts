@@ -16,7 +16,7 @@ export interface JumpFilter {
 /** How much faster than its known speed a fix may have travelled without confirmation. */
 const SPEED_MARGIN_MPS = 5;
 /** Confirming a longer gap keeps one wrong timestamp from making every later fix look old. */
-const MAX_UNCONFIRMED_GAP_SEC = 60;
+const MAX_UNCONFIRMED_GAP_SEC = 15 * 60;
 
 function isReachable(from: Fix, to: Fix, recentSpeedMps: number): boolean {
   const elapsedSec = getElapsedSec(from, to);

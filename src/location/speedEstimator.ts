@@ -1,5 +1,5 @@
 import type { Fix } from './locationSource';
-import { getElapsedSec, getImpliedSpeedMps, isDisplaced } from './validFix';
+import { getElapsedSec, getImpliedSpeedMps, getUncertaintyM, isDisplaced } from './validFix';
 
 export interface SpeedEstimator {
   /** Returns the reported speed of `fix`, or a derived one. Call with every fix, oldest first. */
@@ -10,8 +10,10 @@ export interface SpeedEstimator {
 
 /** A derived speed is the displacement over this period. */
 const SPEED_WINDOW_SEC = 4;
-/** Long enough for a walking pace to leave the accuracy radius of a typical fix. */
-const MOVEMENT_WINDOW_SEC = 20;
+/** Movement is judged over the time that this speed needs to leave the accuracy radius. */
+const SLOW_WALK_SPEED_MPS = 0.7;
+/** Covers that time at the worst accepted accuracy. */
+const HISTORY_SEC = 60;
 
 /** The oldest fix of `history` within `windowSec` of `fix`, or else the newest. */
 function findWindowStart(history: Fix[], fix: Fix, windowSec: number): Fix {
@@ -22,7 +24,8 @@ function findWindowStart(history: Fix[], fix: Fix, windowSec: number): Fix {
 function deriveSpeedMps(history: Fix[], fix: Fix): number {
   if (history.length === 0) return 0;
   const speedStart = findWindowStart(history, fix, SPEED_WINDOW_SEC);
-  const movementStart = findWindowStart(history, fix, MOVEMENT_WINDOW_SEC);
+  const movementWindowSec = getUncertaintyM(fix, fix) / SLOW_WALK_SPEED_MPS;
+  const movementStart = findWindowStart(history, fix, movementWindowSec);
   const isAdvancing = isDisplaced(speedStart, fix) || isDisplaced(movementStart, fix);
   return isAdvancing ? getImpliedSpeedMps(speedStart, fix) : 0;
 }
@@ -46,7 +49,7 @@ export function createSpeedEstimator(): SpeedEstimator {
     estimateSpeedMps(fix) {
       const speedMps = estimateSpeedMps(fix);
       history.push(fix);
-      while (getElapsedSec(history[0], fix) > MOVEMENT_WINDOW_SEC) history.shift();
+      while (getElapsedSec(history[0], fix) > HISTORY_SEC) history.shift();
       return speedMps;
     },
 

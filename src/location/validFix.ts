@@ -42,9 +42,9 @@ export function getImpliedSpeedMps(from: Fix, to: Fix): number {
   return getDistanceM(from, to) / getElapsedSec(from, to);
 }
 
-/** The largest displacement between two fixes that their accuracy radii can explain. */
+/** The displacement between two fixes that their independent position errors can explain. */
 export function getUncertaintyM(from: Fix, to: Fix): number {
-  return (from.accuracyM ?? ASSUMED_ACCURACY_M) + (to.accuracyM ?? ASSUMED_ACCURACY_M);
+  return Math.hypot(from.accuracyM ?? ASSUMED_ACCURACY_M, to.accuracyM ?? ASSUMED_ACCURACY_M);
 }
 
 export function isDisplaced(from: Fix, to: Fix): boolean {

@@ -32,13 +32,12 @@ export function createTrackStatistics(points: TrackPoint[], pauses: Pause[]): Tr
     if (segment.speedMps > VEHICLE_SPEED_MPS) totals.vehicleSpeedSec += segment.movingSec;
     // A speed counts once two consecutive points reach it, which excludes single-sample spikes.
     totals.maxSpeedMps = Math.max(totals.maxSpeedMps, Math.min(from.speedMps, to.speedMps));
-    if (isMoving(segment.speedMps)) elevationGain.addPoint(to, segment.distanceM);
-    else elevationGain.interrupt();
+    elevationGain.addPoint(to, isMoving(segment.speedMps));
   }
 
   function addPoint(point: TrackPoint, currentPauses: Pause[]): void {
     if (previous && !isAcrossPause(previous, point, currentPauses)) addSegment(previous, point);
-    else elevationGain.interrupt();
+    else elevationGain.addPoint(point, false);
     previous = point;
   }
 
