@@ -69,6 +69,9 @@ export function createPreviewMap(tileOrigin: string | null): ComponentType<Route
     const containerRef = useRef<HTMLDivElement>(null);
     const [loadedMap, setLoadedMap] = useState<Map | null>(null);
 
+    const jumpToCamera = useEffectEvent((map: Map) => {
+      if (camera) moveCamera(map, { ...camera, durationMs: 0 });
+    });
     const reportGesture = useEffectEvent(() => props.onGesture?.());
     const reportIdle = useEffectEvent(async (map: Map) => {
       await props.onIdle({
@@ -90,6 +93,7 @@ export function createPreviewMap(tileOrigin: string | null): ComponentType<Route
         dragRotate: false,
         attributionControl: false,
       });
+      jumpToCamera(map);
       map.once('style.load', () => setLoadedMap(map));
       map.on('movestart', (event) => event.originalEvent && reportGesture());
       map.on('idle', () => reportIdle(map));

@@ -6,8 +6,23 @@ import type { Scenario } from './scenario';
 
 const RIDE_DURATION_SEC = 335;
 
+/** The idle screen asks for a fix when it opens, and time stands still in a scenario. */
+function answerLocateRequests(context: DevContext): void {
+  context.services.location.store.subscribe(({ signal }, previous) => {
+    if (signal === 'waiting' && previous.signal === 'off') void advanceSeconds(context, 1);
+  });
+}
+
 function createScenario(name: string, prepare?: Scenario['prepare'], presses?: string[]): Scenario {
-  return { name, path: '/ride', prepare, presses };
+  return {
+    name,
+    path: '/ride',
+    presses,
+    async prepare(context) {
+      await prepare?.(context);
+      answerLocateRequests(context);
+    },
+  };
 }
 
 function createAccessScenario(name: string, access: LocationAccess): Scenario {
@@ -58,12 +73,13 @@ const screenScenarios = [
   createAccessScenario('ride-location-denied', 'denied'),
   createAccessScenario('ride-location-approximate', 'approximate'),
   createAccessScenario('ride-location-services-off', 'servicesOff'),
-  createAccessScenario('ride-waiting-for-gps', 'granted'),
+  createScenario('ride-waiting-for-gps', async (context) => {
+    context.rider.setHasSignal(false);
+    await context.services.location.requestAccess();
+  }),
   createScenario('ride-ready', async (context) => {
     await pairBoard(context);
     await context.services.location.requestAccess();
-    context.services.location.locateRider();
-    await advanceSeconds(context, 2);
   }),
   createScenario('ride-monitoring', startMonitoring),
   createScenario('ride-recording', async (context) => {
@@ -95,7 +111,7 @@ const screenScenarios = [
   }),
   createScenario('ride-return-range', async (context) => {
     context.services.settings.updateSettings({ roundTrip: true });
-    await recordRideWithBoard(context, 9);
+    await recordRideWithBoard(context, 22);
   }),
   createScenario('ride-offline-grid', async (context) => {
     await recordRide(context, 0);

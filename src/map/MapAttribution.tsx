@@ -10,7 +10,7 @@ import { MAP_COLORS } from './mapColors';
 const CREDITS = [
   { label: 'OpenFreeMap', url: 'https://openfreemap.org' },
   { label: '© OpenMapTiles', url: 'https://www.openmaptiles.org' },
-  { label: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { label: 'Data from OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
 ];
 
 interface MapAttributionProps {
@@ -60,12 +60,12 @@ export const MapAttribution = memo(function MapAttribution({
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    left: SPACING.xl,
+    left: SPACING.lg,
     flexDirection: 'row',
     marginBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
   link: { height: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
   pressed: { opacity: 0.7 },
-  label: { fontSize: 10, paddingHorizontal: SPACING.xs, borderRadius: RADII.pill },
+  label: { fontSize: 10, paddingHorizontal: 3, borderRadius: RADII.pill },
 });

@@ -27,7 +27,17 @@ export function createGridLayers(colors: MapColors): OverlayLayer[] {
 
 /** Maps the `speedRatio` property, from 0 to 1, to a colour. */
 export function createSpeedColor({ slowRoute, route, fastRoute }: MapColors): LineColor {
-  return ['interpolate', ['linear'], ['get', 'speedRatio'], 0, slowRoute, 0.7, route, 1, fastRoute];
+  return [
+    'interpolate',
+    ['linear'],
+    ['get', 'speedRatio'],
+    0.2,
+    slowRoute,
+    0.75,
+    route,
+    1,
+    fastRoute,
+  ];
 }
 
 /** Solid in `lineColor` where the route is known, and dashed across gaps. */

@@ -57,6 +57,10 @@ export function buildSavedRoute(points: TrackPoint[], pauses: Pause[]): SavedRou
     chunks.map((chunk) => chunk.map(toLonLat)),
     MAX_SAVED_VERTEX_COUNT,
   );
+  // Slow lines are short, so they are drawn last, above the round caps of their neighbours.
+  const speedLines = lines
+    .map((line, index) => ({ line, speedRatio: speedsMps[index] / topSpeedMps }))
+    .sort((first, second) => second.speedRatio - first.speedRatio);
   const segmentEnds = segments.map((segment) =>
     [segment[0], segment[segment.length - 1]].map(toLonLat),
   );
@@ -64,9 +68,7 @@ export function buildSavedRoute(points: TrackPoint[], pauses: Pause[]): SavedRou
   return {
     bounds: getBounds(points),
     features: createCollection([
-      ...lines.map((line, index) =>
-        createLine(line, { kind: 'route', speedRatio: speedsMps[index] / topSpeedMps }),
-      ),
+      ...speedLines.map(({ line, speedRatio }) => createLine(line, { kind: 'route', speedRatio })),
       ...createGapLines(segmentEnds),
       createDot(points[0], 'start'),
       createDot(points[points.length - 1], 'end'),

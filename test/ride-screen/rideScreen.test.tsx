@@ -164,11 +164,20 @@ describe('map', () => {
     expect(getCamera().center).toEqual(getRiderLonLat(app));
   });
 
+  test('follows again when a ride starts', async () => {
+    const app = await openRideScreen();
+    await travelDistance(app, 5);
+    await fireEvent(screen.getByTestId('route-map'), 'gesture');
+    await pressButton('Start');
+
+    expect(getCamera().center).toEqual(getRiderLonLat(app));
+  });
+
   test('links to the licence of the map data', async () => {
     const app = await startRide();
     const openUrl = jest.spyOn(app.services.systemUi, 'openUrl');
     await travelDistance(app, 50);
-    await fireEvent.press(screen.getByRole('link', { name: '© OpenStreetMap' }));
+    await fireEvent.press(screen.getByRole('link', { name: 'Data from OpenStreetMap' }));
 
     expect(openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
   });

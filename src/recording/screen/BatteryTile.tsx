@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getBatteryTone } from '../../board/batteryTone';
 import type { BoardState } from '../../board/boardService.types';
 import type { UnitSystem } from '../../db/enums';
 import { formatPercent, formatRange, joinMeasurement } from '../../format/measurements';
@@ -11,12 +12,7 @@ import { getRangeM } from '../../range/rangeTable';
 import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
 import { Value } from '../../ui/Statistic';
-import { Text, type Tone } from '../../ui/Text';
-
-function getBatteryTone(batteryPct: number): Tone {
-  if (batteryPct <= 10) return 'danger';
-  return batteryPct <= 20 ? 'warning' : 'success';
-}
+import { Text } from '../../ui/Text';
 
 function getCaption(state: BoardState, estimate: RangeEstimate | null, units: UnitSystem): string {
   const { board, connection, batteryPct, mode } = state;

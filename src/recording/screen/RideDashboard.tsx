@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { RideStatusBar } from './RideStatusBar';
 
 /** The map, with the status bar and notices over its top and the panel over its bottom. */
 export function RideDashboard(): ReactElement {
-  const { location } = useServices();
+  const { location, recorder } = useServices();
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const paddingBottom = useTabBarInset() + SPACING.sm;
@@ -28,6 +28,14 @@ export function RideDashboard(): ReactElement {
       left: 0,
     }),
     [paddingTop, paddingBottom, noticesHeight, panelHeight],
+  );
+
+  useEffect(
+    () =>
+      recorder.store.subscribe(({ phase }, previous) => {
+        if (phase !== previous.phase) setIsFollowing(true);
+      }),
+    [recorder],
   );
 
   function recenterMap(): void {

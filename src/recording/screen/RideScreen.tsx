@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../ServicesContext';
+import { useTheme } from '../../ui/theme';
 import { isAccessBlocked, LocationProblemScreen } from './LocationProblem';
 import { RideDashboard } from './RideDashboard';
 import { SummarySheet } from './summary/SummarySheet';
@@ -13,6 +14,7 @@ export function RideScreen(): ReactElement {
   const access = useStore(location.store, (state) => state.access);
   const isIdle = useStore(recorder.store, (state) => state.phase === 'idle');
   const summaryRideId = useStore(recorder.store, (state) => state.summaryRideId);
+  const { scheme } = useTheme();
   const isFocused = useIsFocused();
   const isVisible = useIsScreenVisible();
 
@@ -27,7 +29,8 @@ export function RideScreen(): ReactElement {
       {isIdle && isAccessBlocked(access) ? (
         <LocationProblemScreen access={access} />
       ) : (
-        <RideDashboard />
+        // A new scheme reloads the map, which then has to follow the rider again.
+        <RideDashboard key={scheme} />
       )}
       {isFocused && summaryRideId && <SummarySheet key={summaryRideId} rideId={summaryRideId} />}
     </>

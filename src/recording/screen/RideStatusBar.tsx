@@ -20,7 +20,7 @@ const STATUSES = {
   recording: { label: 'Recording', dotTone: 'danger' },
   paused: { label: 'Paused', dotTone: 'warning' },
   searching: { label: 'Waiting for GPS', dotTone: 'warning' },
-  ready: { label: 'GPS ready', dotTone: 'success' },
+  ready: { label: 'Ready', dotTone: 'success' },
   unlocated: { label: 'No position yet', dotTone: 'textSecondary' },
 } satisfies Record<string, { label: string; dotTone: Tone }>;
 
