@@ -7,6 +7,7 @@ import { rangeScenarios } from './range';
 import { rideScenarios } from './ride';
 import { rideDetailScenarios } from './rideDetail';
 import { settingsScenarios } from './settings';
+import { watchScenarios } from './watch';
 
 export const SCENARIOS: Scenario[] = [
   ...onboardingScenarios,
@@ -17,4 +18,5 @@ export const SCENARIOS: Scenario[] = [
   ...rideDetailScenarios,
   ...settingsScenarios,
   ...appScenarios,
+  ...watchScenarios,
 ];
