@@ -51,7 +51,7 @@ function createHealthScenario(
       insertRide(context, { healthStatus: 'pending' });
       await flushPromises();
     },
-    scrollTo: 'Delete ride',
+    scrollTo: status === 'failed' || status === 'denied' ? undefined : 'Delete ride',
   };
 }
 

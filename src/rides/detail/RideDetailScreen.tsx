@@ -20,6 +20,7 @@ import { loadRideTrack } from './rideTrack';
 import { RoutePreview } from './RoutePreview';
 import { createSampleSelection } from './sampleSelection';
 import { useFinishedRide } from './useFinishedRide';
+import { useHasHealthProblem } from './useHasHealthProblem';
 
 function RideDetail({ ride, onDeleted }: { ride: Ride; onDeleted: () => void }): ReactElement {
   const { rides } = useServices();
@@ -27,6 +28,7 @@ function RideDetail({ ride, onDeleted }: { ride: Ride; onDeleted: () => void }):
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const [track] = useState(() => loadRideTrack(rides, ride));
   const [selection] = useState(createSampleSelection);
+  const hasHealthProblem = useHasHealthProblem(ride);
   const { samples } = track;
   const isSaved = ride.state === 'saved';
 
@@ -45,9 +47,10 @@ function RideDetail({ ride, onDeleted }: { ride: Ride; onDeleted: () => void }):
               <ReviewActions ride={ride} onDiscarded={onDeleted} />
             </Card>
           )}
+          {hasHealthProblem && <HealthStatusCard ride={ride} />}
           <RideStatistics ride={ride} hasAltitude={samples.some(({ altM }) => altM !== null)} />
           {samples.length > 1 && <ChartsCard ride={ride} samples={samples} selection={selection} />}
-          <HealthStatusCard ride={ride} />
+          {!hasHealthProblem && <HealthStatusCard ride={ride} />}
           <NotesCard ride={ride} />
           {isSaved && <DeleteRideButton ride={ride} onDeleted={onDeleted} />}
         </ScrollView>

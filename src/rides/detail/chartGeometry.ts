@@ -21,7 +21,7 @@ export function createChartGeometry(
   samples: ChartSample[],
   { durationSec, width }: { durationSec: number; width: number },
 ): ChartGeometry {
-  const xScale = scaleLinear([0, durationSec], [0, width]).clamp(true);
+  const xScale = scaleLinear([0, Math.max(1, durationSec)], [0, width]).clamp(true);
   const yScale = scaleLinear(series.domain, [series.height - STROKE_MARGIN, STROKE_MARGIN]);
   const vertices = samples.flatMap((sample): [number, number][] => {
     const value = series.getValue(sample);

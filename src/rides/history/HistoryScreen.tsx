@@ -11,6 +11,7 @@ import { Screen, ScreenHeader } from '../../ui/Screen';
 import { useTabBarInset } from '../../ui/TabBar';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { WatchSyncNotice } from '../../watch-sync/WatchSyncNotice';
 import { HistoryListItem } from './HistoryListItem';
 import type { HistoryItem, HistorySnapshot } from './rideHistory';
 import { TotalsCard } from './TotalsCard';
@@ -28,6 +29,7 @@ function HistoryList({ snapshot }: { snapshot: HistorySnapshot }): ReactElement 
   const header = (
     <View style={styles.header}>
       <ScreenHeader title={TITLE} />
+      <WatchSyncNotice />
       {snapshot.totals.rideCount > 0 && (
         <TotalsCard totals={snapshot.totals} weeklyDistancesM={snapshot.weeklyDistancesM} />
       )}
@@ -61,6 +63,7 @@ export function HistoryScreen(): ReactElement {
   if (snapshot && snapshot.items.length > 0) return <HistoryList snapshot={snapshot} />;
   return (
     <Screen title={TITLE}>
+      <WatchSyncNotice />
       {snapshot && (
         <EmptyState
           illustration="rides"
