@@ -14,8 +14,21 @@ type BoardFields = Pick<
   | 'hasBoardMotion'
 >;
 
+/** `id` is null for a board that only the watch has paired. */
+type BoardIdentity = Pick<Board, 'serial' | 'batterySerial' | 'batteryType'> & {
+  id: string | null;
+};
+
+/** The part of the board's state that a ride stores, from the phone or the watch. */
+export interface BoardSnapshot extends Pick<
+  BoardState,
+  'connection' | 'batteryPct' | 'isCharging' | 'mode' | 'speedMps'
+> {
+  board: BoardIdentity | null;
+}
+
 interface BoardSample {
-  boardState: BoardState;
+  boardState: BoardSnapshot;
   distanceM: number;
   isPaused: boolean;
 }
@@ -26,16 +39,16 @@ export interface BoardLog {
   getFields(): BoardFields & Pick<Ride, 'modeUsage'>;
 }
 
-export function isBoardMoving({ connection, speedMps }: BoardState): boolean {
+export function isBoardMoving({ connection, speedMps }: BoardSnapshot): boolean {
   return connection === 'connected' && isMoving(speedMps ?? 0);
 }
 
 /** A board that is forgotten and paired again has a new ID and the same serial. */
-function isSameBoard({ boardId, boardSerial }: BoardFields, board: Board): boolean {
+function isSameBoard({ boardId, boardSerial }: BoardFields, board: BoardIdentity): boolean {
   return boardSerial === null ? (boardId ?? board.id) === board.id : boardSerial === board.serial;
 }
 
-function isSamePack({ batterySerial, batteryType }: BoardFields, board: Board): boolean {
+function isSamePack({ batterySerial, batteryType }: BoardFields, board: BoardIdentity): boolean {
   const isSameType = (batteryType ?? board.batteryType) === board.batteryType;
   return isSameType && (batterySerial ?? board.batterySerial) === board.batterySerial;
 }
@@ -53,7 +66,7 @@ export function createBoardLog(ride: Ride): BoardLog {
   };
 
   /** Returns whether the connected board and pack are those of the ride. */
-  function linkBoard({ connection, board }: BoardState): boolean {
+  function linkBoard({ connection, board }: BoardSnapshot): boolean {
     if (connection !== 'connected' || !board || !isSameBoard(fields, board)) return false;
     fields.boardId = board.id;
     fields.boardSerial = board.serial;

@@ -27,7 +27,8 @@ export const IDLE_STATE: MachineState = {
 };
 
 function startRide(state: MachineState, startSource: StartSource, startedAtMs: number): Transition {
-  const points = state.recentPoints.filter(({ timeMs }) => timeMs >= startedAtMs);
+  const triggerPoints = state.recentPoints.filter(({ timeMs }) => timeMs >= startedAtMs);
+  const points = startSource === 'auto' ? triggerPoints : [];
   const timeline = points.reduce(addPoint, createTimeline(startedAtMs, []));
   return {
     state: { ...state, timeline },

@@ -1,0 +1,30 @@
+import { replayTrack, trackSchema } from '../../scripts/support/replayTrack';
+import { createTestApp } from '../support/createTestApp';
+import { buildFix, buildFixes, START_TIME_MS } from './recordingSupport';
+
+const points = buildFixes(100, 5).map(({ timeMs, lat, lon }) => ({ t: timeMs, lat, lon }));
+
+async function replay(track: unknown, settings = {}) {
+  const app = await createTestApp({ startTimeMs: START_TIME_MS, settings });
+  return replayTrack(app, trackSchema.parse(track));
+}
+
+test('saves one ride from the first point to the last', async () => {
+  expect(await replay({ points })).toMatchObject([
+    { state: 'saved', startedAtMs: START_TIME_MS, endedAtMs: START_TIME_MS + 100_000 },
+  ]);
+});
+
+test('pauses at the manual pauses', async () => {
+  const manualPauses = [{ startTimeMs: START_TIME_MS + 20_000, endTimeMs: START_TIME_MS + 50_000 }];
+
+  expect(await replay({ points, manualPauses })).toMatchObject([{ durationSec: 70 }]);
+});
+
+test('saves a ride that ended automatically before the last point', async () => {
+  const { timeMs, lat, lon } = buildFix(700, 510);
+
+  const rides = await replay({ points: [...points, { t: timeMs, lat, lon }] }, { autoEnd: true });
+
+  expect(rides).toMatchObject([{ endReason: 'inactivity', endedAtMs: START_TIME_MS + 100_000 }]);
+});
