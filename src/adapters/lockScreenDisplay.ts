@@ -14,7 +14,7 @@ export function createLockScreenDisplay(): LockScreenDisplay {
         hasRequestedPermission = true;
         await Location.requestNotificationPermissions();
       }
-      await updateSessionNotification(status, summary);
+      await updateSessionNotification({ title: status, body: summary });
     },
 
     hideContent: async () => {},

@@ -24,7 +24,7 @@ interface Dependencies {
   refreshPermissions: () => Promise<HealthPermissions>;
 }
 
-const FAILED_FIELDS: RideChanges = { healthStatus: 'failed' };
+const FAILED_FIELDS: RideChanges = { healthStatus: 'failed', healthWorkoutId: null };
 
 /** The queue is the `healthStatus` column, so it survives the death of the process. */
 export function createWorkoutQueue(dependencies: Dependencies): WorkoutQueue {

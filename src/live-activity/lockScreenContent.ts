@@ -1,3 +1,4 @@
+import { getBatteryTone } from '../board/batteryTone';
 import type { BoardState } from '../board/boardService.types';
 import type { UnitSystem } from '../db/enums';
 import {
@@ -35,12 +36,6 @@ export function getStatus(inputs: LockScreenInputs): string | null {
   return detail ? `${title} · ${detail}` : title;
 }
 
-function getBatteryLevel(batteryPct: number | null): LockScreenContent['batteryLevel'] {
-  if (batteryPct === null) return 'unknown';
-  if (batteryPct <= 10) return 'critical';
-  return batteryPct <= 20 ? 'low' : 'normal';
-}
-
 export function buildLockScreenContent(
   inputs: LockScreenInputs,
   nowMs: number,
@@ -71,7 +66,7 @@ export function buildLockScreenContent(
     duration: formatDuration(durationSec),
     timerStartMs: isRecording ? nowMs - durationSec * 1000 : null,
     battery: battery.value,
-    batteryLevel: getBatteryLevel(board.batteryPct),
+    batteryTone: board.batteryPct === null ? null : getBatteryTone(board.batteryPct),
     summary: summaryParts.join(' · '),
     staleAtMs: nowMs + STALE_AFTER_MS,
   };

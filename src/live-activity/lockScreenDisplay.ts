@@ -13,7 +13,8 @@ export interface LockScreenContent {
   timerStartMs: number | null;
   /** The percentage, or a dash. */
   battery: string;
-  batteryLevel: 'unknown' | 'normal' | 'low' | 'critical';
+  /** Null while the battery level is unknown. */
+  batteryTone: 'success' | 'warning' | 'danger' | null;
   /** The same values as one line, for a notification and for screen readers. */
   summary: string;
   /** Without an update by then, the app has stopped and the values are out of date. */

@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { createTestApp, type TestApp } from '../support/createTestApp';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { createLoggingApp, returnToForeground, saveRide } from './healthSupport';
+
+async function pressControl(app: TestApp, role: 'button' | 'switch', name: string) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(app, 0);
+}
+
+async function openSavedRide(app: TestApp) {
+  await saveRide(app);
+  await renderApp(app, '/rides/ride-1');
+}
+
+describe('Ride Detail', () => {
+  test('shows a pending workout, then that it is saved', async () => {
+    const app = await createLoggingApp();
+    app.fakes.healthSink.setWriteDelayMs(1000);
+    await openSavedRide(app);
+    expect(screen.getByText('Saving to Health…')).toBeOnTheScreen();
+
+    await advanceTime(app, 1000);
+
+    expect(screen.getByText('Saved to Health')).toBeOnTheScreen();
+  });
+
+  test('names what a workout lacks, and saves again without a duplicate', async () => {
+    const app = await createLoggingApp('partial');
+    await openSavedRide(app);
+    expect(screen.getByText(/^Without calories and route,/)).toBeOnTheScreen();
+
+    await pressControl(app, 'button', 'Save again');
+
+    expect(app.fakes.healthSink.getWriteCount()).toBe(2);
+    expect(app.fakes.healthSink.getWorkouts()).toHaveLength(1);
+  });
+
+  test('retries a failed workout', async () => {
+    const app = await createLoggingApp();
+    app.fakes.healthSink.setIsFailing(true);
+    await openSavedRide(app);
+    expect(screen.getByText("Couldn't save to Health")).toBeOnTheScreen();
+
+    app.fakes.healthSink.setIsFailing(false);
+    await pressControl(app, 'button', 'Try again');
+
+    expect(screen.getByText('Saved to Health')).toBeOnTheScreen();
+  });
+
+  test('links a denied workout to the health permissions', async () => {
+    const app = await createLoggingApp('denied');
+    await openSavedRide(app);
+    await pressControl(app, 'button', 'Open Health');
+
+    expect(app.fakes.healthSink.getSettingsOpenCount()).toBe(1);
+  });
+
+  test('says that logging is off', async () => {
+    await openSavedRide(await createTestApp());
+
+    expect(screen.getByText('Health logging is off in Settings.')).toBeOnTheScreen();
+  });
+
+  test('writes a ride from before logging was on when the rider asks', async () => {
+    const app = await createTestApp();
+    await openSavedRide(app);
+    await act(() => app.services.health.enableLogging());
+    await pressControl(app, 'button', 'Save to Health');
+
+    expect(screen.getByText('Saved to Health')).toBeOnTheScreen();
+  });
+});
+
+describe('the Health logging switch', () => {
+  test('requests permission when switched on', async () => {
+    const app = await createTestApp();
+    await renderApp(app, '/settings');
+    await pressControl(app, 'switch', 'Health logging');
+
+    expect(app.fakes.healthSink.getRequestCount()).toBe(1);
+    expect(screen.getByRole('switch', { name: 'Health logging' })).toBeChecked();
+  });
+
+  test('shows a warning until permission is given in the system settings', async () => {
+    const app = await createLoggingApp('denied');
+    await renderApp(app, '/settings');
+    expect(screen.getByText('Health access denied')).toBeOnTheScreen();
+
+    app.fakes.healthSink.setAccess('granted');
+    await act(() => returnToForeground(app));
+
+    expect(screen.queryByText('Health access denied')).toBeNull();
+  });
+
+  test('is disabled without a health store', async () => {
+    await renderApp(await createLoggingApp('unavailable'), '/settings');
+
+    expect(screen.getByRole('switch', { name: 'Health logging' })).toBeDisabled();
+  });
+});

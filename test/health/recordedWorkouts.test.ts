@@ -1,0 +1,113 @@
+import { flushPromises } from '../../dev/fakes/fakeTime';
+import type { TestApp } from '../support/createTestApp';
+import { buildTrackPoints } from '../support/buildRide';
+import { createLoggingApp, returnToForeground, saveRide } from './healthSupport';
+
+async function createRidingApp() {
+  const app = await createLoggingApp();
+  await app.services.location.requestAccess();
+  await flushPromises();
+  return app;
+}
+
+async function startRide({ services }: TestApp) {
+  services.recorder.startRide();
+  await flushPromises();
+}
+
+async function saveEndedRide({ services: { recorder } }: TestApp) {
+  recorder.saveRide(recorder.store.getState().summaryRideId);
+  await flushPromises();
+}
+
+/** Twenty minutes on the watch. */
+function buildWatchPayload(startedAtMs: number) {
+  return {
+    version: 1 as const,
+    id: '11111111-1111-4111-8111-111111111111',
+    startedAtMs,
+    endedAtMs: startedAtMs + 1_200_000,
+    utcOffsetMin: 0,
+    fixes: buildTrackPoints(1200, startedAtMs),
+    boardReadings: [],
+  };
+}
+
+test('a workout leaves out the distance and points of a pause', async () => {
+  const app = await createRidingApp();
+  const { locationSource, healthSink } = app.fakes;
+  await startRide(app);
+  locationSource.emitFixes({ distanceM: 500, speedMps: 5 });
+  app.services.recorder.pauseRide();
+  locationSource.emitFixes({ distanceM: 18_000, speedMps: 18 });
+  app.services.recorder.resumeRide();
+  locationSource.emitFixes({ distanceM: 500, speedMps: 5 });
+  app.services.recorder.endRide();
+  await saveEndedRide(app);
+
+  const [workout] = healthSink.getWorkouts();
+  expect(workout.distanceM).toBeCloseTo(1000, -2);
+  expect(workout.route).toHaveLength(200);
+});
+
+test("an auto-ended ride's workout ends at the last movement", async () => {
+  const app = await createRidingApp();
+  app.services.settings.updateSettings({ autoEnd: true, autoEndMin: 1 });
+  await startRide(app);
+  app.fakes.locationSource.emitFixes({ distanceM: 500, speedMps: 5 });
+  const lastMovementAtMs = app.fakes.time.getNowMs();
+  app.fakes.locationSource.emitStationaryFixes({ durationSec: 70 });
+  await saveEndedRide(app);
+
+  const [workout] = app.fakes.healthSink.getWorkouts();
+  expect(workout.endedAtMs).toBe(lastMovementAtMs);
+  expect(workout.route.at(-1).timeMs).toBe(lastMovementAtMs);
+});
+
+test('a workout stays in SI with imperial units', async () => {
+  const app = await createLoggingApp();
+  app.services.settings.updateSettings({ units: 'imperial' });
+  await saveRide(app);
+
+  expect(app.fakes.healthSink.getWorkouts()).toMatchObject([
+    { distanceM: 5000, elevGainM: 30, speed: { maxSpeedMps: 9 } },
+  ]);
+});
+
+test('a car journey that started a ride gives no workout without confirmation', async () => {
+  const app = await createRidingApp();
+  app.services.settings.updateSettings({ autoStart: true });
+  await flushPromises();
+  app.fakes.locationSource.emitFixes({ distanceM: 7500, speedMps: 25 });
+  app.fakes.locationSource.emitStationaryFixes({ durationSec: 200 });
+  app.fakes.locationSource.emitFixes({ distanceM: 100, speedMps: 5 });
+  await returnToForeground(app);
+
+  expect(app.services.rides.listRidesInStates(['ended'])).toHaveLength(1);
+  expect(app.fakes.healthSink.getWriteCount()).toBe(0);
+});
+
+test('a watch ride sent twice is written once', async () => {
+  const app = await createLoggingApp();
+  const payload = buildWatchPayload(app.fakes.time.getNowMs() - 3_600_000);
+  app.fakes.watchLink.sendRide(payload);
+  await flushPromises();
+  app.fakes.watchLink.sendRide(payload);
+  await flushPromises();
+
+  expect(app.fakes.healthSink.getWriteCount()).toBe(1);
+});
+
+test('a ride recorded by both phone and watch gives one workout', async () => {
+  const app = await createRidingApp();
+  const payload = buildWatchPayload(app.fakes.time.getNowMs());
+  await startRide(app);
+  app.fakes.locationSource.emitFixes({ distanceM: 6000, speedMps: 5 });
+  app.services.recorder.endRide();
+  await saveEndedRide(app);
+  app.fakes.watchLink.sendRide(payload);
+  await flushPromises();
+
+  expect(app.services.rides.getRide(payload.id)).toBeDefined();
+  expect(app.fakes.healthSink.getWorkouts()).toHaveLength(1);
+});

@@ -1,0 +1,44 @@
+import { Location } from 'expo-location/next';
+
+import { startSession, stopSession } from '../../src/adapters/androidLocationSession';
+// The extension selects the Android adapter, because Jest resolves modules for iOS.
+import { createLockScreenDisplay } from '../../src/adapters/lockScreenDisplay.ts';
+
+jest.mock('expo-location/next', () => ({
+  Location: {
+    ensureBackgroundSessionStarted: jest.fn(),
+    stopBackgroundSession: jest.fn(),
+    requestNotificationPermissions: jest.fn(),
+  },
+}));
+
+const content = { status: 'Recording · Pro', summary: '27 km/h · 2.41 km · 7 min' };
+
+beforeEach(async () => {
+  await stopSession();
+  jest.clearAllMocks();
+});
+
+test("shows the status and summary in the session's notification", async () => {
+  await startSession();
+  await createLockScreenDisplay().showContent(content);
+
+  expect(Location.ensureBackgroundSessionStarted).toHaveBeenLastCalledWith({
+    notificationTitle: 'Recording · Pro',
+    notificationBody: '27 km/h · 2.41 km · 7 min',
+  });
+});
+
+test('does not start a stopped session', async () => {
+  await createLockScreenDisplay().showContent(content);
+
+  expect(Location.ensureBackgroundSessionStarted).not.toHaveBeenCalled();
+});
+
+test('requests the notification permission once', async () => {
+  const display = createLockScreenDisplay();
+  await display.showContent(content);
+  await display.showContent(content);
+
+  expect(Location.requestNotificationPermissions).toHaveBeenCalledTimes(1);
+});
