@@ -1,6 +1,6 @@
 import { Canvas } from '@react-three/fiber';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -20,6 +20,8 @@ function InteractiveBoard(props: BoardViewProps): ReactElement {
   const { scheme } = useTheme();
   const { motionStore, dragGesture, startFlip } = useBoardMotion();
   const showsUnderside = useStore(motionStore, isUndersideUp);
+  const [renderError, setRenderError] = useState<Error>();
+  if (renderError) throw renderError;
 
   return (
     <View style={styles.fill}>
@@ -33,7 +35,12 @@ function InteractiveBoard(props: BoardViewProps): ReactElement {
           {/* The canvas has a PanResponder of its own, which would claim every touch. */}
           <View style={styles.canvas}>
             <Canvas flat camera={CAMERA} frameloop={props.isVisible ? 'demand' : 'never'}>
-              <BoardScene {...props} scheme={scheme} motionStore={motionStore} />
+              <BoardScene
+                {...props}
+                scheme={scheme}
+                motionStore={motionStore}
+                onRenderError={setRenderError}
+              />
             </Canvas>
           </View>
         </View>
@@ -52,13 +59,8 @@ function InteractiveBoard(props: BoardViewProps): ReactElement {
 
 /** The 3D board, or an illustration if GL fails. */
 export const BoardView = memo(function BoardView(props: BoardViewProps): ReactElement {
-  const fallback = (
-    <View style={styles.fallback}>
-      <Illustration name="board" />
-    </View>
-  );
   return (
-    <RenderErrorBoundary fallback={fallback}>
+    <RenderErrorBoundary fallback={<Illustration name="board" height="100%" />}>
       <InteractiveBoard {...props} />
     </RenderErrorBoundary>
   );
@@ -68,5 +70,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   canvas: { flex: 1, pointerEvents: 'none' },
   flipButton: { position: 'absolute', bottom: 0, left: SPACING.lg },
-  fallback: { flex: 1, justifyContent: 'center' },
 });

@@ -15,8 +15,8 @@ export interface DeckFinish {
 
 const TAIL: Seam = [1, 1];
 
-const GRIP = '#2B2E33';
-const LIGHT_GRIP = '#4C515A';
+const GRIP = '#31353B';
+const LIGHT_GRIP = '#50565F';
 const BAMBOO = '#C8924F';
 const PALE_EDGE = '#D9CDB8';
 const CHARCOAL = '#3B3F46';

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../ServicesContext';
@@ -31,7 +31,7 @@ export function OnboardingScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const steps = usePermissionSteps();
   const completeOnboarding = useCompleteOnboarding();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
   const [hasContinued, setHasContinued] = useState(false);
 
   const requestedIndex = Number(useLocalSearchParams().step);

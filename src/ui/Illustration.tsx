@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { BluetoothScene } from './illustrations/scenes/BluetoothScene';
@@ -26,7 +26,7 @@ export type IllustrationName = keyof typeof SCENES;
 
 interface IllustrationProps {
   name: IllustrationName;
-  height?: number;
+  height?: DimensionValue;
 }
 
 /** A decorative isometric scene, centred in its parent's width and scaled down to fit it. */

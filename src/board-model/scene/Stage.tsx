@@ -45,8 +45,8 @@ export function Studio({ scheme }: { scheme: ColorScheme }): ReactElement {
       <Spot
         color="#FFFFFF"
         opacity={STAGE_OPACITIES[scheme].backdrop}
-        position={[0, 0, -600]}
-        sizeMm={[1.25 * width, 1.2 * height]}
+        position={[0, 0, -780]}
+        sizeMm={[1.3 * width, 1.3 * height]}
         renderOrder={-2}
       />
     </>
