@@ -5,17 +5,18 @@ import { registerRootComponent } from 'expo';
 import { Dimensions } from 'react-native';
 import initSqlJs from 'sql.js';
 
+import { App } from '../src/App';
 import { BoardView } from '../src/board-model/BoardView';
 import { prepareDatabase } from '../src/db/prepareDatabase';
 import { startLaunch } from '../src/shell/launch';
 import { createBrowserFileSystem } from './browserFileSystem';
-import { DevApp } from './DevApp';
 import { createPreviewMap } from './PreviewMap';
 import { SCENARIOS } from './scenarios';
 import { performPresses } from './scenarios/performPresses';
 import type { ControlGroup } from './simulator/controlGroup';
 import { CONTROL_GROUPS } from './simulator/controls';
 import { startScenario, startSimulation, type Simulation } from './simulator/simulation';
+import { SimulatorPanel } from './simulator/SimulatorPanel';
 
 const parameters = new URLSearchParams(location.search);
 const scenario = SCENARIOS.find(({ name }) => name === parameters.get('scenario'));
@@ -38,10 +39,7 @@ async function startPreview(): Promise<Simulation> {
       device: { ...views, fileSystem: createBrowserFileSystem() },
     });
   }
-  const started = await startScenario(scenario, { database, device: views });
-  const path = typeof scenario.path === 'string' ? scenario.path : scenario.path(started.context);
-  history.replaceState(null, '', path);
-  return started;
+  return startScenario(scenario, { database, device: views });
 }
 
 const scenarioControls: ControlGroup = {
@@ -55,17 +53,24 @@ const scenarioControls: ControlGroup = {
   })),
 };
 
-const simulation = startPreview();
-const launch = startLaunch(async () => {
-  const { context } = await simulation;
-  await scenario?.beforeLaunch?.();
-  return context.services;
-});
-const groups = parameters.has('hidePanel') ? null : [...CONTROL_GROUPS, scenarioControls];
+void startPreview().then(async (simulation) => {
+  const { context } = simulation;
+  const initialPath =
+    typeof scenario?.path === 'function' ? scenario.path(context) : scenario?.path;
+  const launch = startLaunch(async () => {
+    await scenario?.beforeLaunch?.();
+    return context.services;
+  });
 
-registerRootComponent(() => <DevApp launch={launch} simulation={simulation} groups={groups} />);
+  registerRootComponent(() => (
+    <>
+      <App launch={launch} initialPath={initialPath} />
+      {!parameters.has('hidePanel') && (
+        <SimulatorPanel simulation={simulation} groups={[...CONTROL_GROUPS, scenarioControls]} />
+      )}
+    </>
+  ));
 
-void simulation.then(async () => {
   if (scenario) await performPresses(scenario);
   document.body.dataset.isReady = 'true';
 });

@@ -16,7 +16,13 @@ import { UiProvider } from './ui/UiProvider';
 
 const routes = require.context('./app');
 
-export function App({ launch }: { launch: Launch }): ReactElement {
+interface AppProps {
+  launch: Launch;
+  /** The first route, in place of the link that opened the app. */
+  initialPath?: string;
+}
+
+export function App({ launch, initialPath }: AppProps): ReactElement {
   const { services, hasFailed } = useStore(launch.store);
   const [hasLoadedFonts, fontError] = useFonts({
     Barlow_500Medium,
@@ -26,22 +32,21 @@ export function App({ launch }: { launch: Launch }): ReactElement {
   });
   const areFontsSettled = hasLoadedFonts || fontError !== null;
 
-  if (services && areFontsSettled) {
-    return (
-      <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
-      </ServicesContext>
-    );
-  }
   return (
     <SafeAreaProvider>
-      <UiProvider theme="system">
-        {hasFailed && areFontsSettled ? (
-          <DatabaseErrorScreen onRetry={launch.retry} />
-        ) : (
-          <SplashScreen />
-        )}
-      </UiProvider>
+      {services && areFontsSettled ? (
+        <ServicesContext value={services}>
+          <ExpoRoot context={routes} location={initialPath} />
+        </ServicesContext>
+      ) : (
+        <UiProvider theme="system">
+          {hasFailed && areFontsSettled ? (
+            <DatabaseErrorScreen onRetry={launch.retry} />
+          ) : (
+            <SplashScreen />
+          )}
+        </UiProvider>
+      )}
     </SafeAreaProvider>
   );
 }

@@ -6,7 +6,7 @@ const ELEMENT_TIMEOUT_MS = 20_000;
 function findElement(label: string): HTMLElement | undefined {
   // The last match is the topmost, because sheets are appended to the document.
   return [...document.querySelectorAll<HTMLElement>('[aria-label], [dir]')].findLast(
-    (element) => (element.ariaLabel ?? element.textContent) === label,
+    (element) => (element.ariaLabel ?? element.textContent) === label && element.checkVisibility(),
   );
 }
 

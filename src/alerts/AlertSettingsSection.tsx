@@ -1,3 +1,8 @@
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Flag from 'lucide-react-native/icons/flag';
+import Percent from 'lucide-react-native/icons/percent';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,10 +14,30 @@ import { Notice } from '../ui/Notice';
 import { Stepper } from '../ui/Stepper';
 
 const ALERT_SWITCHES = [
-  { key: 'lowBatteryAlert', title: 'Low battery', description: 'At 20 % and 10 %' },
-  { key: 'returnRangeAlert', title: 'Time to head back', description: 'With Round trip on' },
-  { key: 'autoEndAlert', title: 'Ride ended', description: 'When a ride ends by itself' },
-  { key: 'chargedAlert', title: 'Charged', description: 'While the board is connected' },
+  {
+    key: 'lowBatteryAlert',
+    icon: BatteryLow,
+    title: 'Low battery',
+    description: 'At 20 % and 10 %',
+  },
+  {
+    key: 'returnRangeAlert',
+    icon: Undo2,
+    title: 'Time to head back',
+    description: 'With Round trip on',
+  },
+  {
+    key: 'autoEndAlert',
+    icon: Flag,
+    title: 'Ride ended',
+    description: 'When a ride ends by itself',
+  },
+  {
+    key: 'chargedAlert',
+    icon: BatteryCharging,
+    title: 'Charged',
+    description: 'While the board is connected',
+  },
 ] as const;
 
 export function AlertSettingsSection(): ReactElement {
@@ -32,7 +57,7 @@ export function AlertSettingsSection(): ReactElement {
           />
         ))}
         {current.chargedAlert && (
-          <ListRow title="Charge level">
+          <ListRow icon={Percent} title="Charge level">
             <Stepper
               label="charge level"
               value={current.chargedAlertPct}

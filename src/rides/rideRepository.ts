@@ -29,9 +29,22 @@ export interface RideRepository {
 }
 
 const { rowKey: rowKeyColumn, ...rideColumns } = getTableColumns(rides);
-const { rideRowKey: rideRowKeyColumn, ...pointColumns } = getTableColumns(trackPoints);
+const { rideRowKey: rideRowKeyColumn, timeMs, lat, lon, altM, speedMps, accuracyM } = trackPoints;
+const POINT_COLUMNS = { timeMs, lat, lon, altM, speedMps, accuracyM };
 
 export { rideColumns };
+
+/** `row` is in the order of `POINT_COLUMNS`. Drizzle's own row mapper takes six times as long. */
+function toTrackPoint(row: unknown[]): TrackPoint {
+  return {
+    timeMs: row[0],
+    lat: row[1],
+    lon: row[2],
+    altM: row[3],
+    speedMps: row[4],
+    accuracyM: row[5],
+  } as TrackPoint;
+}
 
 export function createRideRepository({ database }: { database: Database }): RideRepository {
   const store = createStore(() => ({ revision: 0 }));
@@ -82,12 +95,13 @@ export function createRideRepository({ database }: { database: Database }): Ride
 
     getTrackPoints: (rideId) =>
       database
-        .select(pointColumns)
+        .select(POINT_COLUMNS)
         .from(trackPoints)
         .innerJoin(rides, eq(rowKeyColumn, rideRowKeyColumn))
         .where(eq(rides.id, rideId))
         .orderBy(asc(trackPoints.timeMs))
-        .all(),
+        .values()
+        .map(toTrackPoint),
 
     insertRide: (ride, points) =>
       commitAndPublish(() => {

@@ -18,10 +18,14 @@ function RootStack(): ReactElement {
     <ThemeProvider value={theme}>
       {/* A full-screen back swipe would compete with chart scrubbing and map panning. */}
       <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-        <Stack.Protected guard={hasCompletedOnboarding}>
+        <Stack.Protected guard={hasCompletedOnboarding} redirectTo="onboarding">
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="scan" />
+          <Stack.Screen name="diagnostics" />
+          <Stack.Screen name="rides/[rideId]/index" />
+          <Stack.Screen name="rides/[rideId]/map" />
         </Stack.Protected>
-        <Stack.Protected guard={!hasCompletedOnboarding}>
+        <Stack.Protected guard={!hasCompletedOnboarding} redirectTo="(tabs)">
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -18,12 +18,13 @@ const TABS = [
 
 export function TabsLayout(): ReactElement {
   const { recorder } = useServices();
+  const router = useRouter();
 
   // A launch that recovered a ride opens on it.
   useEffect(() => {
     const { phase, summaryRideId } = recorder.store.getState();
     if (phase !== 'idle' || summaryRideId !== null) router.navigate('/ride');
-  }, [recorder]);
+  }, [recorder, router]);
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

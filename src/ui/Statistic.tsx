@@ -26,12 +26,13 @@ function getParts(measurement: ValueProps['measurement']): Measurement[] {
 export function Value({ measurement, size = 30, tone = 'text' }: ValueProps): ReactElement {
   const { colors } = useTheme();
   const fontSize = size * useFontScale(Math.max(1, MAX_SCALED_SIZE / size));
+  const lineHeight = Math.round(fontSize * 1.1);
   const unitStyle = { color: colors.textSecondary, fontSize: Math.round(9 + fontSize * 0.2) };
   return (
     <NativeText
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.value, { color: colors[tone], fontSize, lineHeight: fontSize * 1.1 }]}
+      style={[styles.value, { color: colors[tone], fontSize, lineHeight, height: lineHeight }]}
     >
       {getParts(measurement).map(({ value, unit }, index) => (
         <Fragment key={unit}>
