@@ -127,4 +127,8 @@ const diagnosticsScenarios: Scenario[] = [
   { ...createPairedScenario('diagnostics-forget'), presses: ['Forget board'] },
 ];
 
-export const boardScenarios = [...boardScreenScenarios, ...scanScenarios, ...diagnosticsScenarios];
+export const boardScenarios: Scenario[] = [
+  ...boardScreenScenarios,
+  ...scanScenarios,
+  ...diagnosticsScenarios,
+];

@@ -13,7 +13,7 @@ export const MODEL_LABELS: Record<BoardModel, string> = {
 export const BATTERY_TYPE_LABELS: Record<BatteryType, string> = {
   Standard: 'Standard Range',
   Extended: 'Extended Range',
-  Plus: 'Plus',
+  Plus: 'Plus battery',
 };
 
 export function getBoardName({ nickname, model }: Pick<Board, 'nickname' | 'model'>): string {

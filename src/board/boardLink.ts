@@ -18,8 +18,9 @@ export interface GattCharacteristic {
   isNotifiable: boolean;
 }
 
-/** One connection to one peripheral. Only `open` has a timeout; the caller times the rest. */
+/** One connection to one peripheral. The caller queues and times the operations. */
 export interface GattConnection {
+  /** `timeoutMs` is enforced natively, so it also expires while JavaScript timers are suspended. */
   open(timeoutMs: number): Promise<void>;
   discoverCharacteristics(): Promise<GattCharacteristic[]>;
   readValue(uuid: string): Promise<Uint8Array>;

@@ -71,7 +71,7 @@ export function createGattClient({ boardLink, clock, bleId, onLoss }: Options): 
     isClosed: () => isClosed,
 
     async open(timeoutMs) {
-      await connection.open(timeoutMs);
+      await queue.enqueue(() => connection.open(timeoutMs), timeoutMs);
       characteristics = await queue.enqueue(
         () => connection.discoverCharacteristics(),
         DISCOVERY_TIMEOUT_MS,

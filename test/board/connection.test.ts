@@ -14,6 +14,7 @@ async function createAppWithLostBoard() {
   const app = await createPairedApp();
   app.fakes.boardLink.operations.length = 0;
   app.fakes.boardLink.board.stop();
+  await flushPromises();
   return app;
 }
 

@@ -44,7 +44,7 @@ export function BatterySummary(): ReactElement {
     <View style={styles.summary}>
       <View style={styles.values}>
         <Statistic
-          label={isConnected ? 'Battery' : 'Last battery'}
+          label={isConnected ? 'Battery' : 'Last known'}
           measurement={formatPercent(batteryPct)}
           size={size}
           tone={tone}

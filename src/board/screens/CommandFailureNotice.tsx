@@ -18,13 +18,18 @@ const NOTICES: Record<CommandFailure, ComponentProps<typeof Notice>> = {
   },
 };
 
+const HEADER_HEIGHT = 84;
+
 /** Floats over the screen, so that the controls do not move under the rider's finger. */
 export function CommandFailureNotice(): ReactElement | null {
   const failure = useBoardState((state) => state.commandFailure);
   const insets = useSafeAreaInsets();
   if (!failure) return null;
   return (
-    <Animated.View entering={FadeInUp} style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+    <Animated.View
+      entering={FadeInUp}
+      style={[styles.overlay, { top: insets.top + HEADER_HEIGHT }]}
+    >
       <Notice {...NOTICES[failure]} fill="surfaceRaised" />
     </Animated.View>
   );

@@ -9,14 +9,16 @@ import { useBoardState } from './useBoardState';
 
 const STATUSES: Record<BoardConnection, { label: string; tone: Tone }> = {
   connected: { label: 'Connected', tone: 'success' },
-  connecting: { label: 'Connecting…', tone: 'warning' },
-  lost: { label: 'Reconnecting…', tone: 'warning' },
-  scanning: { label: 'Searching…', tone: 'warning' },
+  connecting: { label: 'Connecting', tone: 'warning' },
+  lost: { label: 'Reconnecting', tone: 'warning' },
+  scanning: { label: 'Searching', tone: 'warning' },
   disconnected: { label: 'Disconnected', tone: 'textSecondary' },
 };
 
 export function ConnectionStatus({ detail }: { detail?: string }): ReactElement {
-  const { label, tone } = useBoardState(({ connection }) => STATUSES[connection]);
+  const { label, tone } = useBoardState(
+    ({ access, connection }) => STATUSES[access === 'granted' ? connection : 'disconnected'],
+  );
   return (
     <View style={styles.status}>
       <StatusDot tone={tone} />
