@@ -18,10 +18,9 @@ export function PermissionCard({ step }: { step: PermissionStep }): ReactElement
   return (
     <Card style={[styles.card, !isCompact && styles.spaciousCard]}>
       <View style={styles.illustration}>
-        <Illustration
-          name={step.illustration}
-          height={Math.round(height * (isCompact ? 0.2 : 0.28))}
-        />
+        <View style={StyleSheet.absoluteFill}>
+          <Illustration name={step.illustration} height="100%" />
+        </View>
       </View>
       <View style={styles.copy}>
         <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
@@ -42,7 +41,7 @@ export function PermissionCard({ step }: { step: PermissionStep }): ReactElement
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.md, borderRadius: RADII.panel },
   spaciousCard: { gap: SPACING.lg, padding: SPACING.xl },
-  illustration: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { flexGrow: 1, minHeight: 96 },
   copy: { gap: SPACING.xs },
   note: { flexDirection: 'row', gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
   noteText: { flex: 1 },

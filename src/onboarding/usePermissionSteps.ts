@@ -15,11 +15,10 @@ function useBluetoothStep(): PermissionStep {
     name: 'Bluetooth',
     illustration: 'bluetooth',
     title: 'Meet your board',
-    message:
-      'See battery and range at a glance, and set the ride mode and headlights over Bluetooth.',
+    message: 'Connect over Bluetooth to see battery and range, and to set mode and lights.',
     note: {
       icon: Zap,
-      text: 'Works with Boosted V2, V2 Dual+, Plus, Stealth, Mini S and Mini X. No account needed.',
+      text: 'Works with Boosted V2, V2 Dual+, Plus, Stealth, Mini S and Mini X.',
     },
     requestLabel: 'Allow Bluetooth',
     outcome: BLUETOOTH_OUTCOMES[access],

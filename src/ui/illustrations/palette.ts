@@ -20,14 +20,14 @@ export interface Palette {
 }
 
 const DARK_TONES = {
-  ground: { top: '#26292D', left: '#1D2024', right: '#16181B' },
-  block: { top: '#5A606A', left: '#434850', right: '#33373D' },
+  ground: { top: '#30343A', left: '#282B30', right: '#222529' },
+  block: { top: '#737A85', left: '#585E68', right: '#434850' },
   foliage: { top: '#4A7059', left: '#3B5C48', right: '#2A4335' },
   device: { top: '#858B94', left: '#0E0F11', right: '#5A606A' },
-  deck: { top: '#555B64', left: '#E3B778', right: '#B9864A' },
-  road: '#373B42',
-  water: '#1B3652',
-  marking: '#6C727B',
+  deck: { top: '#656C77', left: '#E3B778', right: '#B9864A' },
+  road: '#41464E',
+  water: '#24466A',
+  marking: '#7A808A',
   shadow: '#00000047',
 };
 
