@@ -22,8 +22,7 @@ const USAGE =
   '[--size WIDTHxHEIGHT] [--theme dark|light] [--font-scale FACTOR] [--preview-url URL]';
 
 /** Longer than every transition in the app. */
-const SETTLE_DURATION_MS = 600;
-const READY_TIMEOUT_MS = 45_000;
+const SETTLE_DURATION_MS = 400;
 /** Scenarios that fail on purpose mark their errors with this word. */
 const EXPECTED_ERROR_PATTERN = /Simulated/;
 
@@ -40,55 +39,45 @@ const { values: options, positionals } = parseArgs({
 });
 const [outputDirectory] = positionals;
 
-async function listScenarioNames(preview: Preview): Promise<string[]> {
-  const { page, errors } = await preview.openPage({ scenario: 'app-splash' });
-  const names = await page.locator('body').getAttribute('data-scenarios');
-  await page.close();
-  if (!names) throw new Error(`The preview did not start: ${errors.join('\n')}`);
-  return names.split(',').filter((name) => new RegExp(options.filter).test(name));
-}
-
 async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForTimeout(SETTLE_DURATION_MS);
   await page.waitForFunction(() => !document.querySelector('[data-loading="true"]'));
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
-/** Writes one picture per theme and returns the page's unexpected errors. */
-async function captureScenario(preview: Preview, name: string, format: Format): Promise<string[]> {
-  const themes = format.themes.filter((theme) => theme === (options.theme ?? theme));
-  if (themes.length === 0) return [];
+/** Opens the scenario in the running page and writes one picture per theme. */
+async function captureScenario(page: Page, name: string, format: Format): Promise<void> {
+  await page.emulateMedia({ colorScheme: format.themes[0] });
+  await page.evaluate((scenarioName) => window.camberPreview.showScenario(scenarioName), name);
+  for (const theme of format.themes) {
+    await page.emulateMedia({ colorScheme: theme });
+    await waitUntilSettled(page);
+    const suffix = options['font-scale'] === '1' ? '' : `.text${options['font-scale']}`;
+    const fileName = `${name}.${theme}.${format.size}${suffix}.png`;
+    await page.screenshot({ path: path.join(outputDirectory, fileName) });
+    console.log(fileName);
+  }
+}
+
+async function captureFormat(preview: Preview, format: Format): Promise<void> {
   const [width, height] = format.size.split('x').map(Number);
-  const fontScale = options['font-scale'];
   const { page, errors } = await preview.openPage(
-    { scenario: name, fontScale, hidePanel: '' },
-    {
-      viewport: { width, height },
-      deviceScaleFactor: 2,
-      colorScheme: themes[0],
-      insets: format.insets,
-    },
+    { scenario: 'app-splash', fontScale: options['font-scale'], hidePanel: '' },
+    { viewport: { width, height }, deviceScaleFactor: 2, insets: format.insets },
   );
-  try {
-    await page.waitForSelector('body[data-is-ready]', {
-      state: 'attached',
-      timeout: READY_TIMEOUT_MS,
-    });
-    // The dev server's error overlay is not part of the app.
-    await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
-    for (const theme of themes) {
-      await page.emulateMedia({ colorScheme: theme });
-      await waitUntilSettled(page);
-      const suffix = fontScale === '1' ? '' : `.text${fontScale}`;
-      const fileName = `${name}.${theme}.${format.size}${suffix}.png`;
-      await page.screenshot({ path: path.join(outputDirectory, fileName) });
-      console.log(fileName);
+  if (errors.length > 0) throw new Error(`The preview did not start: ${errors.join('\n')}`);
+  // The dev server's error overlay is not part of the app.
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+
+  const names = await page.evaluate(() => window.camberPreview.scenarioNames);
+  for (const name of names.filter((candidate) => new RegExp(options.filter).test(candidate))) {
+    await captureScenario(page, name, format).catch((error: Error) => errors.push(error.message));
+    for (const error of errors.splice(0).filter((text) => !EXPECTED_ERROR_PATTERN.test(text))) {
+      console.error(`${name}: ${error}`);
+      process.exitCode = 1;
     }
-  } catch (error) {
-    errors.push(String(error));
   }
   await page.close();
-  return errors.filter((error) => !EXPECTED_ERROR_PATTERN.test(error));
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -98,14 +87,9 @@ async function captureScreenshots(): Promise<void> {
     tileDirectory: options['tile-directory'],
   });
   try {
-    const formats = FORMATS.filter(({ size }) => size === (options.size ?? size));
-    for (const name of await listScenarioNames(preview)) {
-      for (const format of formats) {
-        for (const error of await captureScenario(preview, name, format)) {
-          console.error(`${name}: ${error}`);
-          process.exitCode = 1;
-        }
-      }
+    for (const format of FORMATS.filter(({ size }) => size === (options.size ?? size))) {
+      const themes = format.themes.filter((theme) => theme === (options.theme ?? theme));
+      if (themes.length > 0) await captureFormat(preview, { ...format, themes });
     }
   } finally {
     await preview.close();

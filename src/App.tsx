@@ -5,7 +5,6 @@ import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ServicesContext } from './ServicesContext';
@@ -32,21 +31,20 @@ export function App({ launch, initialPath }: AppProps): ReactElement {
   });
   const areFontsSettled = hasLoadedFonts || fontError !== null;
 
+  if (services && areFontsSettled) {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} location={initialPath} />
+      </ServicesContext>
+    );
+  }
   return (
-    <SafeAreaProvider>
-      {services && areFontsSettled ? (
-        <ServicesContext value={services}>
-          <ExpoRoot context={routes} location={initialPath} />
-        </ServicesContext>
+    <UiProvider theme="system">
+      {hasFailed && areFontsSettled ? (
+        <DatabaseErrorScreen onRetry={launch.retry} />
       ) : (
-        <UiProvider theme="system">
-          {hasFailed && areFontsSettled ? (
-            <DatabaseErrorScreen onRetry={launch.retry} />
-          ) : (
-            <SplashScreen />
-          )}
-        </UiProvider>
+        <SplashScreen />
       )}
-    </SafeAreaProvider>
+    </UiProvider>
   );
 }

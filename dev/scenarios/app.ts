@@ -10,8 +10,10 @@ export const appScenarios: Scenario[] = [
   {
     name: 'app-unexpected-error',
     path: '/ride',
-    prepare({ services, fakes }) {
-      fakes.locationSource.setAccess('granted');
+    async prepare({ services, fakes }) {
+      await services.location.requestAccess();
+      services.recorder.startRide();
+      await fakes.time.advanceAsync(5000);
       services.RouteMap = () => {
         throw new Error('Simulated render failure');
       };

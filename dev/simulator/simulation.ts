@@ -9,6 +9,7 @@ export interface Simulation {
   context: DevContext;
   /** Simulated seconds per real second. */
   timeScale: StoreApi<number>;
+  stop(): void;
 }
 
 const TICK_INTERVAL_MS = 20;
@@ -34,13 +35,13 @@ function followRecorder({ services, rider }: DevContext): void {
 function driveTime(context: DevContext, initialTimeScale: number): Simulation {
   const timeScale = createStore(() => initialTimeScale);
   let previousTickMs = performance.now();
-  setInterval(() => {
+  const timer = setInterval(() => {
     const elapsedMs = Math.round(performance.now() - previousTickMs);
     previousTickMs += elapsedMs;
     if (timeScale.getState() > 0) context.fakes.time.advance(elapsedMs * timeScale.getState());
   }, TICK_INTERVAL_MS);
   followRecorder(context);
-  return { context, timeScale };
+  return { context, timeScale, stop: () => clearInterval(timer) };
 }
 
 /** A fresh install, starting at the current time. */

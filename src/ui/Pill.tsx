@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GlassSurface } from './GlassSurface';
 import { Text, type Tone } from './Text';
 import { useTheme } from './theme';
-import { RADII, SPACING } from './tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from './tokens';
 
 export function StatusDot({ tone }: { tone: Tone }): ReactElement {
   const { colors } = useTheme();
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 36,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
   },

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { ThemePreference } from '../db/enums';
 import { ColorSchemeContext } from './theme';
@@ -19,12 +20,14 @@ export function UiProvider({ theme, children }: UiProviderProps): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: COLORS[scheme].background }]}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ColorSchemeContext value={scheme}>
-        <ToastProvider>
-          {children}
-          <ToastHost />
-        </ToastProvider>
-      </ColorSchemeContext>
+      <SafeAreaProvider>
+        <ColorSchemeContext value={scheme}>
+          <ToastProvider>
+            {children}
+            <ToastHost />
+          </ToastProvider>
+        </ColorSchemeContext>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
