@@ -27,11 +27,11 @@ function insertWatchRide(dependencies: ImportDependencies, payload: WatchPayload
     startedAtMs: payload.startedAtMs,
     endedAtMs: payload.endedAtMs,
     utcOffsetMin: payload.utcOffsetMin,
-    pauses: [],
+    pauses: payload.pauses,
     fixes: payload.fixes,
     riderWeightKg,
   });
-  const boardFields = getBoardFields(payload.boardReadings, points);
+  const boardFields = getBoardFields({ ride, points }, payload.boardReadings);
   const { boardSerial } = boardFields;
   const boardId = boardSerial === null ? null : (board.findBoardBySerial(boardSerial)?.id ?? null);
   // The rider chose Save on the watch, so even a short ride is not questioned again.

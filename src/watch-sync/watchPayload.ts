@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { BATTERY_TYPES, RIDE_MODES } from '../db/enums';
 
-export const PAYLOAD_VERSION = 1;
+const PAYLOAD_VERSION = 1;
 
 /** More than 48 hours of fixes, which no watch battery lasts. */
 export const MAX_PAYLOAD_BYTES = 32 * 1024 * 1024;
 
 /** The start of the year 2100. Later times are corrupt, and some cannot be formatted. */
 const MAX_TIME_MS = Date.UTC(2100, 0, 1);
+const MAX_SERIAL_LENGTH = 32;
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 
 const timeMsSchema = z.int().min(0).max(MAX_TIME_MS);
@@ -30,16 +31,21 @@ const fixSchema = z.object({
   accuracyM: createOptionalSchema(z.number()),
 });
 
-/** The board's state from `timeMs` until the next reading. All but the time is null when lost. */
-const boardReadingSchema = z.object({
-  timeMs: z.int(),
-  serial: createOptionalSchema(z.string().max(32)),
-  batterySerial: createOptionalSchema(z.string().max(32)),
-  batteryType: createOptionalSchema(z.enum(BATTERY_TYPES)),
+const boardSchema = z.object({
+  serial: createOptionalSchema(z.string().max(MAX_SERIAL_LENGTH)),
+  batterySerial: createOptionalSchema(z.string().max(MAX_SERIAL_LENGTH)),
+  batteryType: z.enum(BATTERY_TYPES),
   batteryPct: createOptionalSchema(z.int().min(0).max(100)),
   isCharging: createOptionalSchema(z.boolean()),
   mode: createOptionalSchema(z.enum(RIDE_MODES)),
 });
+
+/** The board's state from `timeMs` until the next reading. `board` is null while disconnected. */
+const boardReadingSchema = z.object({ timeMs: z.int(), board: createOptionalSchema(boardSchema) });
+
+const pauseSchema = z
+  .object({ startedAtMs: timeMsSchema, endedAtMs: timeMsSchema })
+  .refine(({ startedAtMs, endedAtMs }) => startedAtMs < endedAtMs);
 
 const payloadSchema = z
   .object({
@@ -48,6 +54,7 @@ const payloadSchema = z
     startedAtMs: timeMsSchema,
     endedAtMs: timeMsSchema,
     utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN),
+    pauses: z.array(pauseSchema),
     fixes: z.array(fixSchema),
     boardReadings: z.array(boardReadingSchema),
   })
