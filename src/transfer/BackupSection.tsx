@@ -26,13 +26,13 @@ function TransferActions(): ReactElement {
         description={
           lastExportDate ? `Last exported ${formatDate(lastExportDate)}` : 'Not exported yet'
         }
-        onPress={transfer.exportAllRides}
+        onPress={() => void transfer.exportAllRides()}
       />
       <ListRow
         icon={Download}
         title="Import rides"
         description="From a JSON file exported by Camber"
-        onPress={transfer.importRides}
+        onPress={() => void transfer.importRides()}
       />
     </>
   );

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { BATTERY_TYPES, HEALTH_STATUSES, RIDE_MODES, START_SOURCES } from '../db/enums';
+import {
+  BATTERY_TYPES,
+  END_REASONS,
+  HEALTH_STATUSES,
+  RIDE_MODES,
+  START_SOURCES,
+  WORKOUT_PARTS,
+} from '../db/enums';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../rides/ride';
 import type { SkipCause } from './importResult';
 
@@ -9,7 +16,14 @@ const MAX_MAGNITUDE = 1e9;
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 
 /** A time without `Z` or an offset is ambiguous, and is rejected. */
-const time = z.iso.datetime({ offset: true });
+const isoTime = z.iso.datetime({ offset: true });
+
+/** Scripts and databases often write a space for `T`, or `+0200` for `+02:00`. */
+function normalizeTime(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+const time = isoTime.or(z.string().transform(normalizeTime).pipe(isoTime));
 const quantity = z.number().min(0).max(MAX_MAGNITUDE);
 const signedQuantity = z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
 const batteryPct = z.int().min(0).max(100);
@@ -53,7 +67,7 @@ export const rideSchema = z.object({
   utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN).optional(),
   durationSec: quantity.int().optional(),
   pauses: z.array(z.object({ startedAt: time, endedAt: defaultToNull(time) })).default([]),
-  endReason: defaultToNull(z.enum(['manual', 'inactivity', 'recovery'])),
+  endReason: defaultToNull(z.enum(END_REASONS)),
   discardReason: defaultToNull(z.enum(['short', 'vehicle', 'duplicate'])),
   boardSerial: defaultToNull(identifier),
   batterySerial: defaultToNull(identifier),
@@ -65,9 +79,7 @@ export const rideSchema = z.object({
     .default([]),
   hasBoardMotion: z.boolean().default(false),
   geoidHeightM: defaultToNull(signedQuantity),
-  healthOmissions: z
-    .array(z.enum(['distance', 'energy', 'elevation', 'speed', 'route']))
-    .default([]),
+  healthOmissions: z.array(z.enum(WORKOUT_PARTS)).default([]),
 });
 
 export type ValidRide = z.infer<typeof rideSchema>;

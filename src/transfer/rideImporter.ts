@@ -16,13 +16,14 @@ import { startTimeSlice, type TimeSlice } from './timeSlice';
 import { toStoredRide } from './toStoredRide';
 import type { TransferJob } from './transferJob';
 
-const BYTES_PER_READ = 32 * 1024;
-const POINTS_PER_TRANSACTION = 2500;
+const BYTES_PER_READ = 16 * 1024;
+const POINTS_PER_TRANSACTION = 500;
+const HIDDEN_STATE = { state: 'importing' } as const;
 
 export interface RideImporter {
   /** Never rejects: the result names whatever went wrong. */
   importFile(file: PickedFile, job: TransferJob): Promise<ImportResult>;
-  /** Deletes a long ride whose import was cancelled, failed or died with the process. */
+  /** Deletes a ride that stayed hidden because a write failed or the process died. */
   deletePartialRides(): void;
 }
 
@@ -43,41 +44,43 @@ export function createRideImporter({ clock, rides, board }: ImporterDependencies
     for (const ride of rides.listRidesInStates(['importing'])) rides.deleteRide(ride.id);
   }
 
-  /** A long ride takes several transactions, and stays hidden as `importing` until the last. */
+  function linkBoard(ride: Ride): Ride {
+    if (ride.boardSerial === null) return ride;
+    return { ...ride, boardId: board.findBoardBySerial(ride.boardSerial)?.id ?? null };
+  }
+
+  /** The ride stays hidden until its last transaction. Returns false if aborted before that. */
   async function storeRide(
     ride: Ride,
     points: TrackPoint[],
-    context: ImportContext,
-  ): Promise<void> {
-    if (points.length <= POINTS_PER_TRANSACTION) return rides.insertRide(ride, points);
-    const hiddenState = { state: 'importing' } as const;
-    rides.insertRide({ ...ride, ...hiddenState }, []);
+    { signal, slice }: ImportContext,
+  ): Promise<boolean> {
+    const thumbnailPath = createThumbnailPath(points, ride.pauses);
+    rides.insertRide({ ...ride, thumbnailPath, ...HIDDEN_STATE }, []);
     for (let index = 0; index < points.length; index += POINTS_PER_TRANSACTION) {
-      await context.slice.yieldIfDue();
-      if (context.signal.aborted) return rides.deleteRide(ride.id);
+      await slice.yieldIfDue();
+      if (signal.aborted) {
+        rides.deleteRide(ride.id);
+        return false;
+      }
       const batch = points.slice(index, index + POINTS_PER_TRANSACTION);
-      rides.appendTrackPoints(ride.id, batch, hiddenState);
+      rides.appendTrackPoints(ride.id, batch, HIDDEN_STATE);
     }
     rides.updateRide(ride.id, { state: ride.state });
+    return true;
   }
 
   async function importEntry(entry: Entry, context: ImportContext): Promise<void> {
-    const { result, signal } = context;
-    if ('skipCause' in entry) return addSkippedEntry(result, entry.skipCause);
-    if (rides.getRide(entry.ride.id)) {
+    const { result } = context;
+    if ('skipCause' in entry) {
+      addSkippedEntry(result, entry.skipCause);
+    } else if (rides.getRide(entry.ride.id)) {
       result.existingCount += 1;
-      return;
+    } else {
+      const ride = linkBoard(toStoredRide(entry.ride, clock));
+      const isStored = await storeRide(ride, entry.points, context);
+      if (isStored) result.importedCount += 1;
     }
-    const ride = toStoredRide(entry.ride, clock);
-    const linkedBoard =
-      ride.boardSerial === null ? null : board.findBoardBySerial(ride.boardSerial);
-    const thumbnailPath = createThumbnailPath(entry.points, ride.pauses);
-    await storeRide(
-      { ...ride, boardId: linkedBoard?.id ?? null, thumbnailPath },
-      entry.points,
-      context,
-    );
-    if (!signal.aborted) result.importedCount += 1;
   }
 
   async function importEntries(
