@@ -14,7 +14,7 @@ import type { Scenario } from './scenario';
 const RIDE_ID = '00000000-0000-4000-a000-000000000001';
 const PATH = `/rides/${RIDE_ID}`;
 
-const LONGEST_NAME = 'Sunday morning along the river to the market and back home again';
+const LONGEST_NAME = 'Sunday morning along the river to the old market and back up';
 const LONGEST_NOTES = (
   'Fresh tarmac from the bridge to the university, then wet leaves on every corner. ' +
   'The new bushings feel much calmer above 30 km/h. '

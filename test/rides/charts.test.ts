@@ -91,6 +91,23 @@ describe('geometry', () => {
     expect(yScale(600) - yScale(601)).toBeLessThan(series.height / 10);
   });
 
+  function countSubpaths(points) {
+    const samples = createChartSamples(ride, points);
+    const series = createSpeedSeries(ride, samples, 'metric');
+    const { linePath } = createChartGeometry(series, samples, { durationSec: 1000, width: 300 });
+    return linePath.match(/M/g).length;
+  }
+
+  test('draws no line across a signal gap', () => {
+    const track = buildTrackPoints(1000);
+
+    expect(countSubpaths([...track.slice(0, 400), ...track.slice(600)])).toBe(2);
+  });
+
+  test('draws one line for a track with one point a minute', () => {
+    expect(countSubpaths(buildTrackPoints(1000).filter((_, index) => index % 60 === 0))).toBe(1);
+  });
+
   test('is finite for a ride with no duration and no movement', () => {
     const samples = buildSamples(3, () => ({ speedMps: 0 }));
     const series = createSpeedSeries(buildRide({ avgSpeedMps: 0 }), samples, 'metric');

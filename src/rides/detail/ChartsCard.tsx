@@ -43,7 +43,7 @@ export function ChartsCard({ ride, samples, selection }: ChartsCardProps): React
       </View>
       {!elevationSeries && (
         <Text variant="caption" tone="textSecondary">
-          No altitude was recorded, so there is no elevation chart.
+          No altitude was recorded for this ride.
         </Text>
       )}
     </Card>

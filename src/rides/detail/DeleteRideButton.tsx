@@ -16,7 +16,7 @@ function getConfirmationMessage(ride: Ride, storeName: string): string {
   const removal = `“${ride.name}” and its route will be removed from this phone. This can't be undone.`;
   const workout =
     ride.healthStatus === 'synced'
-      ? `Its workout stays in ${storeName}, where you can delete it.`
+      ? `Its workout stays in ${storeName}.`
       : `Any workout saved to ${storeName} stays there.`;
   return `${removal}\n\n${workout}`;
 }

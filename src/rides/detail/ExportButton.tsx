@@ -36,7 +36,7 @@ function ExportSheet(props: ExportProps & { onClose: () => void }): ReactElement
   return (
     <Sheet
       title="Export ride"
-      subtitle={hasRoute ? 'The file shows where you started and finished.' : undefined}
+      subtitle={hasRoute ? 'The file includes your exact route.' : undefined}
       onClose={onClose}
     >
       <View style={styles.rows}>

@@ -10,8 +10,6 @@ import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { MAX_NOTES_LENGTH, type Ride } from '../ride';
 
-const PROMPT = 'Road surface, weather, how the board felt…';
-
 export function NotesCard({ ride }: { ride: Ride }): ReactElement {
   const { rides } = useServices();
   const { colors } = useTheme();
@@ -35,7 +33,7 @@ export function NotesCard({ ride }: { ride: Ride }): ReactElement {
         <TextEditor
           title="Ride notes"
           label="Notes"
-          placeholder={PROMPT}
+          placeholder="How was the ride?"
           multiline
           initialText={ride.notes}
           maxLength={MAX_NOTES_LENGTH}

@@ -35,7 +35,12 @@ function RideDetail({ ride, onDeleted }: { ride: Ride; onDeleted: () => void }):
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <RoutePreview rideId={ride.id} track={track} selection={selection} />
-      <View style={[styles.panel, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.hairline}` },
+        ]}
+      >
         {/* "handled" lets a tap reach an editor's buttons while its keyboard is open. */}
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -81,5 +86,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.panel,
     borderTopRightRadius: RADII.panel,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

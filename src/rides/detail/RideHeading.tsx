@@ -15,6 +15,21 @@ import { Touchable } from '../../ui/Touchable';
 import { MAX_NAME_LENGTH, type Ride } from '../ride';
 import { useRideCaption } from './useRideCaption';
 
+/** A longer name would take more than two lines at the heading size. */
+const MAX_HEADING_LENGTH = 28;
+
+function WatchMark(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.iconRow}>
+      <Watch size={15} color={colors.textSecondary} />
+      <Text variant="caption" tone="textSecondary" style={styles.shrinkable}>
+        Recorded on Apple Watch
+      </Text>
+    </View>
+  );
+}
+
 function validateName(name: string): string | null {
   return name === '' ? 'Give the ride a name.' : null;
 }
@@ -26,36 +41,40 @@ export function RideHeading({ ride }: { ride: Ride }): ReactElement {
   const distance = formatDistance(ride.distanceM, useSetting('units'));
   const caption = useRideCaption(ride);
   const isLargeText = useIsLargeText();
+  const isLongName = ride.name.length > MAX_HEADING_LENGTH;
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
-    <View>
+    <>
       <View style={!isLargeText && styles.columns}>
-        <Touchable
-          label={`Rename ${ride.name}`}
-          onPress={() => setIsRenaming(true)}
-          style={styles.nameButton}
-        >
-          <Text variant="heading" style={styles.name}>
-            {ride.name}
+        <View style={styles.shrinkable}>
+          <Touchable
+            label={`Rename ${ride.name}`}
+            onPress={() => setIsRenaming(true)}
+            style={styles.nameButton}
+          >
+            <View style={styles.iconRow}>
+              <Text variant={isLongName ? 'subheading' : 'heading'} style={styles.shrinkable}>
+                {ride.name}
+              </Text>
+              <View>
+                <Pencil size={16} color={colors.textSecondary} />
+              </View>
+            </View>
+          </Touchable>
+          <Text variant="caption" tone="textSecondary">
+            {caption}
           </Text>
-          <Pencil size={16} color={colors.textSecondary} />
-        </Touchable>
-        <View accessible aria-label={`Distance, ${joinMeasurement(distance)}`}>
+          {ride.startSource === 'watch' && <WatchMark />}
+        </View>
+        <View
+          accessible
+          aria-label={`Distance, ${joinMeasurement(distance)}`}
+          style={styles.distance}
+        >
           <Value measurement={distance} size={56} />
         </View>
       </View>
-      <Text variant="caption" tone="textSecondary">
-        {caption}
-      </Text>
-      {ride.startSource === 'watch' && (
-        <View style={styles.watchMark}>
-          <Watch size={15} color={colors.textSecondary} />
-          <Text variant="caption" tone="textSecondary" style={styles.name}>
-            Recorded on Apple Watch
-          </Text>
-        </View>
-      )}
       {isRenaming && (
         <TextEditor
           title="Rename ride"
@@ -67,18 +86,14 @@ export function RideHeading({ ride }: { ride: Ride }): ReactElement {
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-  },
-  nameButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1 },
-  watchMark: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
+  shrinkable: { flexShrink: 1 },
+  nameButton: { justifyContent: 'flex-end', paddingTop: SPACING.md },
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  distance: { paddingTop: SPACING.sm },
 });

@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  formatElevation,
-  formatEnergy,
-  formatPercent,
-  formatSpeed,
-} from '../../format/measurements';
+import { formatElevation, formatEnergy, formatSpeed } from '../../format/measurements';
 import { formatDuration } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Statistic } from '../../ui/Statistic';
 import { useIsLargeText } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { Ride } from '../ride';
-import { getBatteryUsedPct } from './batteryUse';
+import { BatteryStatistic } from './BatteryStatistic';
+import { getBatteryUse } from './batteryUse';
 
 interface RideStatisticsProps {
   ride: Ride;
@@ -25,6 +21,7 @@ export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): Reac
   const cellWidth = useIsLargeText() ? '50%' : '33.3%';
   // An imported ride can have a gain without the altitudes that it came from.
   const elevGainM = hasAltitude || ride.elevGainM > 0 ? ride.elevGainM : null;
+  const batteryUse = getBatteryUse(ride);
 
   const statistics = [
     { label: 'Duration', measurement: formatDuration(ride.durationSec) },
@@ -33,7 +30,6 @@ export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): Reac
     { label: 'Moving time', measurement: formatDuration(ride.movingSec) },
     { label: 'Elevation gain', measurement: formatElevation(elevGainM, units) },
     { label: 'Calories', measurement: formatEnergy(ride.kcal) },
-    { label: 'Battery used', measurement: formatPercent(getBatteryUsedPct(ride)) },
   ];
 
   return (
@@ -41,6 +37,7 @@ export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): Reac
       {statistics.map((statistic) => (
         <Statistic key={statistic.label} {...statistic} style={{ width: cellWidth }} />
       ))}
+      {batteryUse && <BatteryStatistic batteryUse={batteryUse} cellWidth={cellWidth} />}
     </View>
   );
 }

@@ -1,10 +1,16 @@
 import type { Ride } from '../ride';
 
-/** Returns null without both readings, or when the level rose through charging or a pack swap. */
-export function getBatteryUsedPct(
+export interface BatteryUse {
+  startPct: number;
+  endPct: number;
+  usedPct: number;
+}
+
+/** Returns null without both levels, or when the level rose through charging or a pack swap. */
+export function getBatteryUse(
   ride: Pick<Ride, 'startBatteryPct' | 'endBatteryPct'>,
-): number | null {
-  if (ride.startBatteryPct === null || ride.endBatteryPct === null) return null;
-  const usedPct = ride.startBatteryPct - ride.endBatteryPct;
-  return usedPct >= 0 ? usedPct : null;
+): BatteryUse | null {
+  const { startBatteryPct: startPct, endBatteryPct: endPct } = ride;
+  if (startPct === null || endPct === null || endPct > startPct) return null;
+  return { startPct, endPct, usedPct: startPct - endPct };
 }

@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveMonotoneX } from 'd3-shape';
 
-import type { ChartSample } from './chartSamples';
+import { splitSamplesAtGaps, type ChartSample } from './chartSamples';
 import type { ChartSeries } from './chartSeries';
 
 export interface ChartGeometry {
@@ -23,18 +23,21 @@ export function createChartGeometry(
 ): ChartGeometry {
   const xScale = scaleLinear([0, Math.max(1, durationSec)], [0, width]).clamp(true);
   const yScale = scaleLinear(series.domain, [series.height - STROKE_MARGIN, STROKE_MARGIN]);
-  const vertices = samples.flatMap((sample): [number, number][] => {
-    const value = series.getValue(sample);
-    return value === null ? [] : [[xScale(sample.durationSec), yScale(value)]];
-  });
-  const shape = area()
+  const runs = splitSamplesAtGaps(samples).map((run) =>
+    run.flatMap((sample): [number, number][] => {
+      const value = series.getValue(sample);
+      return value === null ? [] : [[xScale(sample.durationSec), yScale(value)]];
+    }),
+  );
+  const areaShape = area()
     .curve(curveMonotoneX)
     .y0(series.height)
     .y1(([, y]) => y);
+  const lineShape = areaShape.lineY1();
   return {
     xScale,
     yScale,
-    linePath: shape.lineY1()(vertices) ?? '',
-    areaPath: shape(vertices) ?? '',
+    linePath: runs.map((vertices) => lineShape(vertices)).join(''),
+    areaPath: runs.map((vertices) => areaShape(vertices)).join(''),
   };
 }

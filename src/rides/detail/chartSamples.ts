@@ -14,6 +14,10 @@ type RideTimes = Pick<Ride, 'startedAtMs' | 'pauses'>;
 /** About one sample for every 2 pt of chart width. */
 export const MAX_SAMPLE_COUNT = 160;
 
+// A gap is an interval between samples that exceeds both this duration and this many median intervals.
+const MIN_GAP_SEC = 30;
+const MIN_GAP_RATIO = 3;
+
 function createSample(ride: RideTimes, points: TrackPoint[]): ChartSample {
   let speedSumMps = 0;
   let altSumM = 0;
@@ -42,6 +46,22 @@ export function createChartSamples(ride: RideTimes, points: TrackPoint[]): Chart
     samples.push(createSample(ride, points.slice(index, index + pointsPerSample)));
   }
   return samples;
+}
+
+/** Splits `samples` wherever the track has no points for much longer than usual. */
+export function splitSamplesAtGaps(samples: ChartSample[]): ChartSample[][] {
+  const intervalsSec = samples.map(
+    (sample, index) => sample.durationSec - samples[Math.max(0, index - 1)].durationSec,
+  );
+  const sortedSec = [...intervalsSec].sort((first, second) => first - second);
+  const medianSec = sortedSec[Math.floor(sortedSec.length / 2)];
+  const maxIntervalSec = Math.max(MIN_GAP_SEC, MIN_GAP_RATIO * medianSec);
+  const runs: ChartSample[][] = [];
+  samples.forEach((sample, index) => {
+    if (index === 0 || intervalsSec[index] > maxIntervalSec) runs.push([]);
+    runs[runs.length - 1].push(sample);
+  });
+  return runs;
 }
 
 /** `samples` must not be empty. */
