@@ -15,6 +15,7 @@ export function PermissionCard({ step }: { step: PermissionStep }): ReactElement
   const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const isCompact = isLargeText || height < COMPACT_WINDOW_HEIGHT;
+  const hasRoomForMessage = !isCompact || step.outcome === null;
   return (
     <Card style={[styles.card, !isCompact && styles.spaciousCard]}>
       <View style={styles.illustration}>
@@ -26,7 +27,7 @@ export function PermissionCard({ step }: { step: PermissionStep }): ReactElement
         <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
           {step.title}
         </Text>
-        <Text tone="textSecondary">{step.message}</Text>
+        {hasRoomForMessage && <Text tone="textSecondary">{step.message}</Text>}
       </View>
       <View style={[styles.note, { borderColor: colors.hairline }]}>
         {!isLargeText && <step.note.icon size={20} color={colors.accentText} />}

@@ -34,7 +34,6 @@ export function LocationScene(): ReactElement {
       </Ground>
       <Block position={[-56, -54, 0]} size={[26, 26, 52]} />
       <Block position={[-56, 2, 0]} size={[28, 28, 34]} />
-      <Block position={[0, -56, 0]} size={[28, 28, 22]} />
       <Block position={[-2, 0, 0]} size={[26, 26, 9]} />
       <Tree position={[-58, 56, 0]} scale={0.8} />
       <Tree position={[60, -54, 0]} scale={0.7} />
