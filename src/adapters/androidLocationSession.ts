@@ -2,7 +2,7 @@ import { Location } from 'expo-location/next';
 
 import { createSerialQueue } from './locationQueue';
 
-export interface SessionNotification {
+interface SessionNotification {
   title: string;
   body: string;
 }

@@ -1,4 +1,4 @@
-export type SerialQueue = (operation: () => Promise<void>) => Promise<void>;
+type SerialQueue = (operation: () => Promise<void>) => Promise<void>;
 
 /** Runs each operation after the previous one has settled, whether or not it succeeded. */
 export function createSerialQueue(): SerialQueue {

@@ -1,7 +1,7 @@
 import type { Cancel, Clock } from '../device/clock';
 
 /** Holds at most one deadline. */
-export interface DeadlineSlot {
+interface DeadlineSlot {
   /** Replaces the deadline. Null cancels it. */
   setDeadline(deadlineMs: number | null): void;
   isSet(): boolean;

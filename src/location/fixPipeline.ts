@@ -5,7 +5,7 @@ import { createSpeedEstimator } from './speedEstimator';
 import { toValidFix } from './validFix';
 
 /** Turns raw fixes into track points: validation, then the jump filter, then speed. */
-export interface FixPipeline {
+interface FixPipeline {
   /** Returns the points that `fix` confirms, oldest first. */
   addFix(fix: Fix): TrackPoint[];
   /** Valid fixes that await confirmation by a later fix. */

@@ -4,7 +4,7 @@ import { createDeadlineSlot } from './deadlineSlot';
 import type { FixListener, LocationSource } from './locationSource';
 
 /** Starts and stops the source's updates, and retries a start that failed. */
-export interface GpsSession {
+interface GpsSession {
   isOpen(): boolean;
   /** Starts updates, or restarts them if the session is open. */
   openSession(): void;

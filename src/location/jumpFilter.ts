@@ -6,7 +6,7 @@ import { getElapsedSec, getImpliedSpeedMps, getUncertaintyM } from './validFix';
  * Drops repeated fixes and position jumps. A fix that the last accepted one cannot explain is held
  * back, and accepted only as one of three in a row that agree with each other.
  */
-export interface JumpFilter {
+interface JumpFilter {
   /** Returns the fixes that `fix` confirms, oldest first: none, itself, or three. */
   addFix(fix: Fix): Fix[];
   /** At most two fixes, which a later fix can still confirm. */

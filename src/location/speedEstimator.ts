@@ -1,7 +1,7 @@
 import type { Fix } from './locationSource';
 import { getElapsedSec, getImpliedSpeedMps, getUncertaintyM, isDisplaced } from './validFix';
 
-export interface SpeedEstimator {
+interface SpeedEstimator {
   /** Returns the reported speed of `fix`, or a derived one. Call with every fix, oldest first. */
   estimateSpeedMps(fix: Fix): number;
   /** Forgets earlier fixes, so that a position jump does not read as speed. */

@@ -10,7 +10,7 @@ export interface RideWithTrack {
   points: TrackPoint[];
 }
 
-export interface RideEnding {
+interface RideEnding {
   endedAtMs: number;
   endReason: EndReason;
   riderWeightKg: number;

@@ -1,7 +1,7 @@
 import type { Clock } from '../device/clock';
 import { createDeadlineSlot } from '../location/deadlineSlot';
 
-export interface MonitoringConditions {
+interface MonitoringConditions {
   /** Auto-start is on and location access is granted. */
   isEnabled: boolean;
   isForeground: boolean;
@@ -10,7 +10,7 @@ export interface MonitoringConditions {
 }
 
 /** Decides for how long GPS runs to detect an automatic start. */
-export interface Monitoring {
+interface Monitoring {
   updateConditions(conditions: MonitoringConditions): void;
   isActive(): boolean;
 }

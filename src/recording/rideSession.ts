@@ -14,7 +14,7 @@ import type { RideWriter } from './rideWriter';
 import { settleUndecidedRides } from './undecidedRides';
 
 /** Carries out the machine's events: holds the ride in progress and decides when to write it. */
-export interface RideSession {
+interface RideSession {
   getRide(): Ride | null;
   handleEvent(event: MachineEvent): void;
   /** Continues a ride that the database holds. */

@@ -54,6 +54,16 @@ describe('identity', () => {
     expect(endRide()).toMatchObject({ state: 'ended', boardId: null, boardSerial: '69A10A2A' });
   });
 
+  test('keeps writing when the board is forgotten before its ID is stored', async () => {
+    const { app, board, recorder } = await createRecordingApp();
+    await pairBoard(app);
+
+    board.forgetBoard();
+    recorder.endRide();
+
+    expect(getOnlyRide(app)).toMatchObject({ state: 'ended', boardId: null });
+  });
+
   test('links a forgotten board again when it is paired again', async () => {
     const { app, board, endRide } = await createConnectedApp();
     board.forgetBoard();

@@ -27,6 +27,16 @@ describe('batches', () => {
     expect(getStoredPoints(app)).toHaveLength(20);
   });
 
+  test('counts fixes that the filter holds back towards the batch', async () => {
+    const { app, gps } = await createRecordingApp();
+    gps.emitFixes({ distanceM: 40, speedMps: 5 });
+
+    gps.setPosition({ lat: 38, lon: -122 });
+    gps.emitFixes({ distanceM: 10, speedMps: 5 });
+
+    expect(getStoredPoints(app)).toHaveLength(8);
+  });
+
   test('flushes at Pause', async () => {
     const { app, recorder, gps } = await createRecordingApp();
     gps.emitFixes({ distanceM: 35, speedMps: 5 });
@@ -109,6 +119,19 @@ describe('failed writes', () => {
     time.advance(RETRY_INTERVAL_MS);
 
     expect(listRides(app).map(({ id }) => rides.getTrackPoints(id).length)).toEqual([40, 20]);
+  });
+
+  test('repeat no point when only the change of state failed', async () => {
+    const { app, recorder, gps, time } = await createRecordingApp();
+    gps.emitFixes({ distanceM: 65, speedMps: 5 });
+    app.sqlite.run(`CREATE TRIGGER reject_state BEFORE UPDATE OF state ON rides
+      BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+    recorder.endRide();
+
+    app.sqlite.run('DROP TRIGGER reject_state');
+    time.advance(RETRY_INTERVAL_MS);
+
+    expect([getOnlyRide(app).state, getStoredPoints(app).length]).toEqual(['ended', 13]);
   });
 
   test('make Save throw and keep the summary', async () => {

@@ -1,7 +1,7 @@
 import { getElapsedSec } from '../../location/validFix';
 import type { TrackPoint } from '../../rides/ride';
 
-export interface ElevationGain {
+interface ElevationGain {
   /** `isRidden` is false if the rider stood or paused since the previous point. */
   addPoint(point: TrackPoint, isRidden: boolean): void;
   getGainM(): number;

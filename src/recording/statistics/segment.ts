@@ -3,7 +3,7 @@ import { getElapsedSec, isDisplaced, MAX_POSSIBLE_SPEED_MPS } from '../../locati
 import type { TrackPoint } from '../../rides/ride';
 
 /** What the interval between two consecutive points adds to a ride. */
-export interface Segment {
+interface Segment {
   distanceM: number;
   movingSec: number;
   speedMps: number;

@@ -3,7 +3,7 @@ import { isAcrossPause } from '../pauses';
 import { createElevationGain } from './elevationGain';
 import { isMoving, measureSegment } from './segment';
 
-export interface TrackTotals {
+interface TrackTotals {
   distanceM: number;
   movingSec: number;
   elevGainM: number;
@@ -13,7 +13,7 @@ export interface TrackTotals {
 }
 
 /** Accumulates the totals of a track, with constant work per point. */
-export interface TrackStatistics {
+interface TrackStatistics {
   addPoint(point: TrackPoint, pauses: Pause[]): void;
   getTotals(): TrackTotals;
 }
