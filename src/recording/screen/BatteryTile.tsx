@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 function getCaption(state: BoardState, estimate: RangeEstimate | null, units: UnitSystem): string {
   const { board, connection, batteryPct, mode } = state;
   if (!board) return 'No board';
-  if (connection === 'lost') return 'Board lost';
+  if (connection === 'lost') return 'Reconnecting';
   if (connection === 'connecting') return 'Connecting';
   if (connection !== 'connected') return 'Not connected';
   if (batteryPct === null || mode === null || estimate === null) return 'Battery';

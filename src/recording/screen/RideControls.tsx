@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
+import { useIsLargeText } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
 function StartButton(): ReactElement {
@@ -28,21 +29,23 @@ function StartButton(): ReactElement {
 export function RideControls(): ReactElement {
   const { recorder } = useServices();
   const phase = useStore(recorder.store, (state) => state.phase);
+  const isLargeText = useIsLargeText();
   if (phase === 'idle') return <StartButton />;
 
   const isPaused = phase === 'paused';
+  const toggleIcon = isPaused ? Play : Pause;
   return (
     <View style={styles.row}>
       <Button
         label={isPaused ? 'Resume' : 'Pause'}
-        icon={isPaused ? Play : Pause}
+        icon={isLargeText ? undefined : toggleIcon}
         variant={isPaused ? 'primary' : 'secondary'}
         onPress={() => (isPaused ? recorder.resumeRide() : recorder.pauseRide())}
         style={styles.button}
       />
       <Button
         label="End"
-        icon={Square}
+        icon={isLargeText ? undefined : Square}
         variant={isPaused ? 'secondary' : 'primary'}
         onPress={() => recorder.endRide()}
         style={styles.button}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../ServicesContext';
 import { useTabBarInset } from '../../ui/TabBar';
 import { useTheme } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/tokens';
 import { RideBackdrop } from './RideBackdrop';
 import { RideNotices } from './RideNotices';
 import { RidePanel } from './RidePanel';
@@ -74,7 +74,7 @@ export function RideDashboard(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlay: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
-  notices: { flexGrow: 0 },
+  notices: { flexGrow: 0, borderRadius: RADII.card },
   noticeList: { gap: SPACING.sm },
   panel: { flexShrink: 1, marginTop: 'auto' },
 });

@@ -35,7 +35,7 @@ export function RideNotices(): ReactElement {
           icon={HardDrive}
           tone="danger"
           title="Can't save your ride right now"
-          message="Free some storage and leave Camber open. It keeps trying, and nothing is lost yet."
+          message="Free some storage and leave Camber open. It keeps trying."
         />
       )}
       {isRecording && <LocationNotice />}

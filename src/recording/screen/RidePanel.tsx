@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { LocationAccess } from '../../location/locationService.types';
+import type { LocationState } from '../../location/locationService.types';
 import { useServices } from '../../ServicesContext';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { Text } from '../../ui/Text';
@@ -11,16 +11,17 @@ import { BatteryTile } from './BatteryTile';
 import { LiveStatistics } from './LiveStatistics';
 import { RideControls } from './RideControls';
 
-function getIdleHint(access: LocationAccess, isMonitoring: boolean): string {
+function getIdleHint({ access, signal, position }: LocationState, isMonitoring: boolean): string {
   if (access === 'undetermined') return 'Camber will ask for your location to draw your route.';
+  if (signal === 'waiting' && !position) return 'Finding your position. You can start right away.';
   if (isMonitoring) return 'Just push off. Recording starts by itself.';
   return 'Recording carries on with your phone locked.';
 }
 
 function IdleSummary(): ReactElement {
   const { board, location, recorder } = useServices();
-  const access = useStore(location.store, (state) => state.access);
   const isMonitoring = useStore(recorder.store, (state) => state.isMonitoring);
+  const hint = useStore(location.store, (state) => getIdleHint(state, isMonitoring));
   const hasBoard = useStore(board.store, (state) => state.board !== null);
   return (
     <View style={styles.idle}>
@@ -28,8 +29,8 @@ function IdleSummary(): ReactElement {
         <Text role="heading" variant="heading">
           Ready to ride
         </Text>
-        <Text variant="caption" tone="textSecondary">
-          {getIdleHint(access, isMonitoring)}
+        <Text variant="caption" tone="textSecondary" maxScale={1.5}>
+          {hint}
         </Text>
       </View>
       {hasBoard && <BatteryTile />}
@@ -56,6 +57,6 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderRadius: RADII.panel },
   figures: { gap: SPACING.md, paddingHorizontal: 18, paddingTop: 18 },
   controls: { padding: 14 },
-  idle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  idleText: { flexGrow: 1, flexBasis: 150, gap: 2 },
+  idle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  idleText: { flex: 1, gap: 2 },
 });
