@@ -124,7 +124,7 @@ const scenarios: Omit<Scenario, 'path'>[] = [
       await services.location.requestAccess();
       services.recorder.startRide();
     },
-    presses: ['Delete all data'],
+    presses: ['Settings', 'Delete all data'],
   },
 ];
 

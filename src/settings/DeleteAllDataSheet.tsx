@@ -32,7 +32,7 @@ export function DeleteAllDataSheet({ onClose }: { onClose: () => void }): ReactE
     <Sheet title="Delete all data?" onClose={onClose}>
       {isRiding && <Notice title="Your ride in progress is deleted too" fill="surfaceRaised" />}
       <Confirmation
-        message={`This removes every ride, your board, your settings and saved map tiles from this phone. It can't be undone.\n\nWorkouts in ${health.storeName} and copies you exported remain.`}
+        message={`This removes every ride, your board, your settings and saved maps from this phone, and can't be undone. Workouts in ${health.storeName} and files you exported remain.`}
         confirmLabel="Delete everything"
         isBusy={isDeleting}
         onConfirm={deleteAllData}

@@ -11,38 +11,38 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../ServicesContext';
 import { Illustration } from '../ui/Illustration';
-import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { SPACING } from '../ui/tokens';
+import { PrivacyFact } from './PrivacyFact';
 
 function OutgoingDataSection(): ReactElement {
   const { storeName } = useServices().health;
   return (
     <ListSection title="What leaves Camber">
-      <ListRow
+      <PrivacyFact
         icon={MapIcon}
         title="Map requests"
         description="Maps load from OpenFreeMap, which sees your IP address and the areas shown, as any website would. Your route is drawn on your phone. This is Camber's only use of the internet."
       />
-      <ListRow
+      <PrivacyFact
         icon={Share}
         title="Files you export"
         description="They go only where you send them. They hold your exact routes, including where each ride starts and ends."
       />
-      <ListRow
+      <PrivacyFact
         icon={HeartPulse}
         title="Workouts, if you allow it"
         description={`With health logging on, each saved ride and its route goes to ${storeName}, whose own settings decide whether it syncs. Camber reads none of your other health data.`}
       />
-      <ListRow
+      <PrivacyFact
         icon={Bluetooth}
         title="Board commands"
         description="Your board receives the mode and lights you choose, and nothing about you."
       />
       {Platform.OS !== 'android' && (
-        <ListRow
+        <PrivacyFact
           icon={Watch}
           title="Your Apple Watch"
           description="It receives your units, haptics setting and board details, and sends its rides to this phone. Its map loads from Apple Maps."
@@ -55,17 +55,17 @@ function OutgoingDataSection(): ReactElement {
 function LocalDataSection(): ReactElement {
   return (
     <ListSection title="What stays on your phone">
-      <ListRow
+      <PrivacyFact
         icon={MapPin}
         title="Your location"
-        description="It is stored only as part of a ride."
+        description="It is stored only as part of a ride you record."
       />
-      <ListRow
+      <PrivacyFact
         icon={CloudOff}
         title="Rides, board and settings"
         description="They are left out of cloud backups. Export your rides to keep a copy or move to a new phone."
       />
-      <ListRow
+      <PrivacyFact
         icon={Trash}
         title="Until you delete it"
         description="Delete all data, in Settings, removes all of it along with saved map tiles."

@@ -18,18 +18,21 @@ export function RecordingSection(): ReactElement {
   const autoEnd = useSetting('autoEnd');
   const autoEndMin = useSetting('autoEndMin');
   return (
-    <ListSection title="Recording">
+    <ListSection
+      title="Recording"
+      footer="Auto-start uses GPS while Camber is open or your board is connected, and for 30 min after that or a ride, then waits until you open Camber again."
+    >
       <SwitchRow
         icon={CirclePlay}
         title="Auto-start"
-        description="Works while Camber is open or your board is connected and for 30 min after, then waits until you open Camber again."
+        description="Starts a ride when you set off"
         isOn={autoStart}
         onChange={(isOn) => updateSettings({ autoStart: isOn })}
       />
       <SwitchRow
         icon={CircleStop}
         title="Auto-end"
-        description="Ends a ride once you stop moving."
+        description="Ends a ride once you stop"
         isOn={autoEnd}
         onChange={(isOn) => updateSettings({ autoEnd: isOn })}
       />

@@ -18,7 +18,7 @@ export function WeightRow(): ReactElement {
       <ListRow
         icon={Weight}
         title="Your weight"
-        description="Used to estimate calories."
+        description="Used to estimate calories"
         value={joinMeasurement(weight)}
         onPress={() => setIsEditing(true)}
       />

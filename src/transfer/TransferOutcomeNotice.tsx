@@ -28,7 +28,7 @@ export function TransferOutcomeNotice({
       {...APPEARANCES[kind]}
       title={title}
       message={details.join('\n')}
-      action={{ label: 'Done', onPress: onDismiss }}
+      action={{ label: kind === 'success' ? 'Done' : 'Dismiss', onPress: onDismiss }}
     />
   );
 }
