@@ -2,7 +2,7 @@ import { type Coordinate, getDistanceM, offsetCoordinate } from '../src/geo/geom
 import type { Fix } from '../src/location/locationSource';
 import { WAYPOINTS } from './waypoints';
 
-export interface RiderMotion {
+interface RiderMotion {
   /** Simulates one second and returns the GPS reading at its end. */
   advance(timeMs: number, isRiding: boolean): Fix & { speedMps: number };
 }

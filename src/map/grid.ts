@@ -4,7 +4,7 @@ import { createCollection, createLine } from './routeFeatures';
 import type { LonLat, MapViewport } from './routeMap.types';
 
 /** The address of a Web Mercator tile, which is 512 to 1,024 points wide on screen. */
-export interface TileAddress {
+interface TileAddress {
   x: number;
   y: number;
   zoom: number;

@@ -6,7 +6,7 @@ import { createCollection, createDot, createGapLines, createLine, toLonLat } fro
 import type { MapBounds } from './routeMap.types';
 import { simplifyLines } from './simplifyLines';
 
-export interface SavedRoute {
+interface SavedRoute {
   /** Short lines with a `speedRatio` each, the gaps between segments, and both end points. */
   features: FeatureCollection;
   bounds: MapBounds;
