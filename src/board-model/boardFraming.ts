@@ -7,7 +7,7 @@ interface Size {
   height: number;
 }
 
-export interface Framing {
+interface Framing {
   /** The angle from which the camera looks down on the board. */
   elevationRad: number;
   scale: number;

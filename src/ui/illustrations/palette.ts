@@ -4,7 +4,7 @@ import type { Facing } from './projection';
 /** The colour of a solid's faces, lit from above and to the left. */
 export type Material = Record<Facing, string>;
 
-export interface Palette {
+interface Palette {
   ground: Material;
   block: Material;
   foliage: Material;
