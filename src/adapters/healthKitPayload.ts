@@ -14,7 +14,7 @@ export const RIDE_ID_KEY = 'HKExternalUUID';
 /** Core Location treats a negative course or accuracy as unknown. */
 const UNKNOWN = -1;
 
-export interface HealthKitPayload {
+interface HealthKitPayload {
   quantities: QuantitySampleForSaving[];
   startDate: Date;
   endDate: Date;

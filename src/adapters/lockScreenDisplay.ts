@@ -12,7 +12,8 @@ export function createLockScreenDisplay(): LockScreenDisplay {
       // The first content follows a tap or a launch, so the app is visible and can prompt.
       if (!hasRequestedPermission) {
         hasRequestedPermission = true;
-        await Location.requestNotificationPermissions();
+        // Not awaited: Android can drop the result when alerts request the permission too.
+        Location.requestNotificationPermissions().catch(console.warn);
       }
       await updateSessionNotification({ title: status, body: summary });
     },

@@ -61,7 +61,7 @@ export function HealthSettingsSection(): ReactElement {
         description={
           isUnavailable
             ? `${health.storeName} isn't available on this phone.`
-            : `Saves each ride to ${health.storeName} as a workout.`
+            : `Adds workouts to ${health.storeName}.`
         }
         isOn={isLoggingOn}
         isDisabled={isUnavailable && !isLoggingOn}

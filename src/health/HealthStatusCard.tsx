@@ -12,7 +12,7 @@ import { useSetting } from '../settings/useSetting';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
+import { useIsLargeText, useTheme } from '../ui/theme';
 import { useShowToast } from '../ui/toast';
 import { SPACING } from '../ui/tokens';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -28,6 +28,7 @@ const ICONS = {
 export function HealthStatusCard({ ride }: { ride: Ride }): ReactElement | null {
   const { health } = useServices();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const access = useStore(health.store, (state) => state.access);
   const isLoggingOn = useSetting('healthOn');
@@ -47,9 +48,11 @@ export function HealthStatusCard({ ride }: { ride: Ride }): ReactElement | null 
   return (
     <Card style={styles.card}>
       <View accessible style={styles.row}>
-        <Icon size={22} color={colors[tone]} />
+        {!isLargeText && <Icon size={22} color={colors[tone]} />}
         <View style={styles.text}>
-          <Text variant="bodyStrong">{status.title}</Text>
+          <Text variant="bodyStrong" tone={isLargeText ? tone : 'text'}>
+            {status.title}
+          </Text>
           {status.message && (
             <Text variant="caption" tone="textSecondary">
               {status.message}

@@ -2,7 +2,7 @@ import type { Ride } from '../rides/ride';
 import type { HealthAccess } from './healthService';
 import { listPartNames } from './listPartNames';
 
-export interface HealthStatusDescription {
+interface HealthStatusDescription {
   kind: 'synced' | 'pending' | 'warning' | 'off';
   title: string;
   message?: string;

@@ -8,7 +8,7 @@ import type { RideChanges, RideRepository } from '../rides/rideRepository';
 import type { HealthPermissions, HealthSink } from './healthSink';
 import { buildWorkout } from './workout';
 
-export interface WorkoutQueue {
+interface WorkoutQueue {
   /** Settles every `pending` ride, one at a time. Never rejects. */
   writePendingWorkouts(): Promise<void>;
   /** Sets every `denied` ride to `pending`. */

@@ -7,7 +7,7 @@ import type { SettingsService } from '../settings/settingsService';
 import { buildLockScreenContent, getStatus, type LockScreenInputs } from './lockScreenContent';
 import type { LockScreenDisplay } from './lockScreenDisplay';
 
-export interface LiveActivityService {
+interface LiveActivityService {
   /** Removes what an earlier process left on the lock screen, then mirrors the recorder. */
   start(): void;
 }

@@ -8,7 +8,8 @@ jest.mock('expo-location/next', () => ({
   Location: {
     ensureBackgroundSessionStarted: jest.fn(),
     stopBackgroundSession: jest.fn(),
-    requestNotificationPermissions: jest.fn(),
+    // The prompt stays unanswered.
+    requestNotificationPermissions: jest.fn(() => new Promise(() => {})),
   },
 }));
 
