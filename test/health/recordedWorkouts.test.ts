@@ -1,6 +1,6 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
+import { generateWatchPayload } from '../../dev/generateWatchPayload';
 import type { TestApp } from '../support/createTestApp';
-import { buildTrackPoints } from '../support/buildRide';
 import { createLoggingApp, returnToForeground, saveRide } from './healthSupport';
 
 async function createRidingApp() {
@@ -18,19 +18,6 @@ async function startRide({ services }: TestApp) {
 async function saveEndedRide({ services: { recorder } }: TestApp) {
   recorder.saveRide(recorder.store.getState().summaryRideId);
   await flushPromises();
-}
-
-/** Twenty minutes on the watch. */
-function buildWatchPayload(startedAtMs: number) {
-  return {
-    version: 1 as const,
-    id: '11111111-1111-4111-8111-111111111111',
-    startedAtMs,
-    endedAtMs: startedAtMs + 1_200_000,
-    utcOffsetMin: 0,
-    fixes: buildTrackPoints(1200, startedAtMs),
-    boardReadings: [],
-  };
 }
 
 test('a workout leaves out the distance and points of a pause', async () => {
@@ -89,7 +76,7 @@ test('a car journey that started a ride gives no workout without confirmation', 
 
 test('a watch ride sent twice is written once', async () => {
   const app = await createLoggingApp();
-  const payload = buildWatchPayload(app.fakes.time.getNowMs() - 3_600_000);
+  const payload = generateWatchPayload({ startedAtMs: app.fakes.time.getNowMs() - 3_600_000 });
   app.fakes.watchLink.sendRide(payload);
   await flushPromises();
   app.fakes.watchLink.sendRide(payload);
@@ -100,7 +87,10 @@ test('a watch ride sent twice is written once', async () => {
 
 test('a ride recorded by both phone and watch gives one workout', async () => {
   const app = await createRidingApp();
-  const payload = buildWatchPayload(app.fakes.time.getNowMs());
+  const payload = generateWatchPayload({
+    startedAtMs: app.fakes.time.getNowMs(),
+    durationSec: 1200,
+  });
   await startRide(app);
   app.fakes.locationSource.emitFixes({ distanceM: 6000, speedMps: 5 });
   app.services.recorder.endRide();
