@@ -11,10 +11,16 @@ interface Vertex {
 /** A thumbnail path has integer coordinates from 0 to this value on both axes. */
 export const THUMBNAIL_EXTENT = 100;
 
+/** A longer track is decimated to about this many points before it is simplified. */
+const MAX_INPUT_POINT_COUNT = 1000;
 const MAX_VERTEX_COUNT = 80;
 const MIN_TOLERANCE = 1;
 /** About 50 m of latitude, so that the GPS noise of a stationary ride is not magnified. */
 const MIN_SPAN_DEGREES = 0.00045;
+
+function decimateSegment(segment: TrackPoint[], stride: number): TrackPoint[] {
+  return segment.filter((_, index) => index % stride === 0 || index === segment.length - 1);
+}
 
 /** Equirectangular projection around `origin`, in degrees of latitude, with y pointing south. */
 function projectSegment(segment: TrackPoint[], origin: TrackPoint): Vertex[] {
@@ -50,7 +56,10 @@ function simplifySegments(segments: Vertex[][], tolerance: number): Vertex[][] {
 /** Returns the route as SVG path data with one subpath per segment, or '' without points. */
 export function createThumbnailPath(points: TrackPoint[], pauses: Pause[]): string {
   if (points.length === 0) return '';
-  const segments = splitTrack(points, pauses).map((segment) => projectSegment(segment, points[0]));
+  const stride = Math.ceil(points.length / MAX_INPUT_POINT_COUNT);
+  const segments = splitTrack(points, pauses).map((segment) =>
+    projectSegment(decimateSegment(segment, stride), points[0]),
+  );
   const { left, top, size } = getBoundingSquare(segments);
   const scale = THUMBNAIL_EXTENT / size;
   const formatVertex = ({ x, y }: Vertex): string =>

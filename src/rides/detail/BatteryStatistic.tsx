@@ -32,7 +32,7 @@ export function BatteryStatistic({ batteryUse, cellWidth }: BatteryStatisticProp
           <View style={[styles.used, { width: `${usedPct}%`, backgroundColor: colors.success }]} />
         </View>
         <Text variant="label" tone="textSecondary">
-          From {start} to {end}
+          {start} to {end}
         </Text>
       </View>
     </View>
@@ -40,8 +40,14 @@ export function BatteryStatistic({ batteryUse, cellWidth }: BatteryStatisticProp
 }
 
 const styles = StyleSheet.create({
-  row: { width: '100%', flexDirection: 'row', alignItems: 'flex-end' },
-  levels: { flex: 1, gap: SPACING.sm },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    rowGap: SPACING.sm,
+  },
+  levels: { flex: 1, minWidth: '40%', gap: SPACING.sm },
   bar: { flexDirection: 'row', height: 8, borderRadius: RADII.pill, overflow: 'hidden' },
   used: { opacity: 0.3 },
 });

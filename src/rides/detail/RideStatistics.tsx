@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatElevation, formatEnergy, formatSpeed } from '../../format/measurements';
 import { formatDuration } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Statistic } from '../../ui/Statistic';
-import { useIsLargeText } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { Ride } from '../ride';
 import { BatteryStatistic } from './BatteryStatistic';
@@ -16,9 +15,16 @@ interface RideStatisticsProps {
   hasAltitude: boolean;
 }
 
+/** Returns the narrowest cell that fits "5:00:00" at a window width divided by the font scale. */
+function getCellWidth(scaledWindowWidth: number): `${number}%` {
+  if (scaledWindowWidth >= 310) return '33.3%';
+  return scaledWindowWidth >= 180 ? '50%' : '100%';
+}
+
 export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): ReactElement {
   const units = useSetting('units');
-  const cellWidth = useIsLargeText() ? '50%' : '33.3%';
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = getCellWidth(width / fontScale);
   // An imported ride can have a gain without the altitudes that it came from.
   const elevGainM = hasAltitude || ride.elevGainM > 0 ? ride.elevGainM : null;
   const batteryUse = getBatteryUse(ride);
@@ -28,8 +34,8 @@ export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): Reac
     { label: 'Average', measurement: formatSpeed(ride.avgSpeedMps, units) },
     { label: 'Max', measurement: formatSpeed(ride.maxSpeedMps, units) },
     { label: 'Moving time', measurement: formatDuration(ride.movingSec) },
-    { label: 'Elevation gain', measurement: formatElevation(elevGainM, units) },
     { label: 'Calories', measurement: formatEnergy(ride.kcal) },
+    { label: 'Elevation gain', measurement: formatElevation(elevGainM, units) },
   ];
 
   return (

@@ -10,5 +10,5 @@ export function useRideCaption(ride: Ride): string {
   const time = formatTimeOfDay(localDate, locale.uses24HourClock);
   const start = `${formatWeekday(localDate)} ${formatDate(localDate)}, ${time}`;
   const riddenBoard = ride.boardId === null ? undefined : board.getBoard(ride.boardId);
-  return riddenBoard ? `${start} · ${getBoardName(riddenBoard)}` : start;
+  return riddenBoard ? `${start}\u00A0· ${getBoardName(riddenBoard)}` : start;
 }

@@ -60,7 +60,9 @@ export const RideRow = memo(function RideRow({ ride, dayLabel }: RideRowProps): 
             {joinCaption([start, duration, speed])}
           </Text>
         </View>
-        <Value measurement={distance} size={24} />
+        <View>
+          <Value measurement={distance} size={24} />
+        </View>
       </View>
     </Touchable>
   );
