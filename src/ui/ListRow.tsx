@@ -23,7 +23,9 @@ function RowText({ title, description, icon: Icon, tone = 'text' }: RowTextProps
   return (
     <View style={styles.iconAndText}>
       {Icon && !isLargeText && (
-        <Icon size={20} color={colors[tone === 'text' ? 'textSecondary' : tone]} />
+        <View>
+          <Icon size={20} color={colors[tone === 'text' ? 'textSecondary' : tone]} />
+        </View>
       )}
       <View style={styles.text}>
         <Text variant="bodyStrong" tone={tone}>
