@@ -168,6 +168,16 @@ describe('observation', () => {
     expect(listIds('ride')).toEqual([]);
   });
 
+  test('loads no page after it has stopped', async () => {
+    const { history, stopObserving, listIds } = await observeHistory(
+      buildHourlyRides(PAGE_SIZE + 1),
+    );
+    stopObserving();
+    history.loadNextPage();
+
+    expect(listIds('ride')).toHaveLength(PAGE_SIZE);
+  });
+
   test('includes the writes that it missed when it starts again', async () => {
     const { rides, history, stopObserving, listIds } = await observeHistory([]);
     stopObserving();

@@ -6,6 +6,7 @@ import { getLocalDate } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { Ride } from '../ride';
 import { formatListedDay, formatMonthHeading, formatReviewDay } from './dateLabels';
@@ -14,8 +15,14 @@ import type { HistoryItem } from './rideHistory';
 import { RideRow } from './RideRow';
 
 function SectionHeading({ title, detail }: { title: string; detail: string }): ReactElement {
+  const { colors } = useTheme();
   return (
-    <View accessible role="heading" aria-label={`${title}, ${detail}`} style={styles.heading}>
+    <View
+      accessible
+      role="heading"
+      aria-label={`${title}, ${detail}`}
+      style={[styles.heading, { backgroundColor: colors.background }]}
+    >
       <Text variant="label" tone="textSecondary">
         {title}
       </Text>
@@ -73,8 +80,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: 20,
-    paddingBottom: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   reviewCard: {
     marginHorizontal: SPACING.lg,

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect, useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -18,6 +18,12 @@ import { TotalsCard } from './TotalsCard';
 
 const TITLE = 'History';
 
+function getHeadingIndices(items: HistoryItem[]): number[] {
+  return items.flatMap(({ type }, index) =>
+    type === 'month' || type === 'reviewHeading' ? index : [],
+  );
+}
+
 function HistoryList({ snapshot }: { snapshot: HistorySnapshot }): ReactElement {
   const { history } = useServices();
   const { colors } = useTheme();
@@ -25,6 +31,7 @@ function HistoryList({ snapshot }: { snapshot: HistorySnapshot }): ReactElement 
   const tabBarInset = useTabBarInset();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   useScrollToTop(listRef);
+  const headingIndices = useMemo(() => getHeadingIndices(snapshot.items), [snapshot.items]);
 
   const header = (
     <View style={styles.header}>
@@ -43,7 +50,13 @@ function HistoryList({ snapshot }: { snapshot: HistorySnapshot }): ReactElement 
         data={snapshot.items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <HistoryListItem item={item} today={snapshot.localDay} />}
+        renderItem={({ item, target }) => (
+          // A sticky heading is a copy, which a screen reader must not repeat.
+          <View aria-hidden={target === 'StickyHeader'}>
+            <HistoryListItem item={item} today={snapshot.localDay} />
+          </View>
+        )}
+        stickyHeaderIndices={headingIndices}
         ListHeaderComponent={header}
         onEndReached={history.loadNextPage}
         onEndReachedThreshold={2}
@@ -78,5 +91,10 @@ export function HistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  header: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
 });

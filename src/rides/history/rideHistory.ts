@@ -49,6 +49,7 @@ export function createRideHistory(dependencies: Dependencies): RideHistory {
   const { database, clock, lifecycle, rides } = dependencies;
   const queries = createHistoryQueries(database);
   const store = createStore<{ snapshot: HistorySnapshot | null }>(() => ({ snapshot: null }));
+  let isObserving = false;
 
   function appendRides(previousItems: HistoryItem[], page: ListedRide[]): HistoryItem[] {
     const items = [...previousItems];
@@ -107,16 +108,21 @@ export function createRideHistory(dependencies: Dependencies): RideHistory {
     store,
 
     startObserving() {
+      isObserving = true;
       refreshIfStale();
       const cancellations = [
         // Deferring to a microtask merges consecutive writes into one refresh.
         rides.store.subscribe(() => void Promise.resolve().then(refreshIfStale)),
         lifecycle.subscribe(({ isForeground }) => isForeground && refreshIfStale()),
       ];
-      return () => cancellations.forEach((cancel) => cancel());
+      return () => {
+        isObserving = false;
+        cancellations.forEach((cancel) => cancel());
+      };
     },
 
     loadNextPage() {
+      if (!isObserving) return;
       refreshIfStale();
       const { snapshot } = store.getState();
       if (!snapshot || snapshot.loadedRideCount >= snapshot.totals.rideCount) return;
