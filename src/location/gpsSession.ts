@@ -1,6 +1,6 @@
 import type { Clock } from '../device/clock';
+import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { AppLifecycle } from '../device/system';
-import { createDeadlineSlot } from './deadlineSlot';
 import type { FixListener, LocationSource } from './locationSource';
 
 /** Starts and stops the source's updates, and retries a start that failed. */

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../device/clock';
+import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { AppLifecycle } from '../device/system';
-import { createDeadlineSlot } from './deadlineSlot';
 import { createFixPipeline } from './fixPipeline';
 import { createGpsSession } from './gpsSession';
 import type {

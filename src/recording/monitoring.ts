@@ -1,5 +1,5 @@
 import type { Clock } from '../device/clock';
-import { createDeadlineSlot } from '../location/deadlineSlot';
+import { createDeadlineSlot } from '../device/deadlineSlot';
 
 interface MonitoringConditions {
   /** Auto-start is on and location access is granted. */

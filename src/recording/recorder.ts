@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { AppLifecycle, SystemUi } from '../device/system';
-import { createDeadlineSlot } from '../location/deadlineSlot';
 import { getSavedRideFields, type Ride, type TrackPoint } from '../rides/ride';
 import { isBoardMoving } from './boardLog';
 import type { RideWithTrack } from './endedRide';

@@ -1,6 +1,6 @@
 import type { RideState } from '../db/enums';
 import type { Clock } from '../device/clock';
-import { createDeadlineSlot } from '../location/deadlineSlot';
+import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { Ride } from '../rides/ride';
 import type { RideChanges, RideRepository } from '../rides/rideRepository';
 import type { RideWithTrack } from './endedRide';

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from '../device/clock';
+import type { Cancel, Clock } from './clock';
 
 /** Holds at most one deadline. */
 interface DeadlineSlot {
