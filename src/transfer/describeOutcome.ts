@@ -10,7 +10,7 @@ import {
 } from './importResult';
 import type { TransferOutcome } from './transferService';
 
-export interface OutcomeText {
+interface OutcomeText {
   kind: 'success' | 'information' | 'warning';
   title: string;
   /** One sentence or two for each cause. */

@@ -14,7 +14,7 @@ const entrySchema = z.object({ ride: z.looseObject({}), points: z.unknown().opti
 /** One `{ ride, points }` object of a file. */
 export type Entry = { ride: ValidRide; points: TrackPoint[] } | { skipCause: SkipCause };
 
-export interface EntryParser {
+interface EntryParser {
   /**
    * Returns the entries that `bytes` completes. An empty `bytes` marks the end of the file. After
    * a `stopCause`, the parser accepts no more input.

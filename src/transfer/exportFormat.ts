@@ -3,7 +3,7 @@ import type { Ride, TrackPoint } from '../rides/ride';
 type ConvertedField = 'startedAtMs' | 'endedAtMs' | 'pauses' | 'thumbnailPath';
 
 /** A ride as a file holds it: SI units, and times in ISO 8601 UTC. */
-export interface ExportedRide extends Omit<Ride, ConvertedField> {
+interface ExportedRide extends Omit<Ride, ConvertedField> {
   startedAt: string;
   endedAt: string;
   pauses: { startedAt: string; endedAt: string | null }[];
@@ -12,7 +12,7 @@ export interface ExportedRide extends Omit<Ride, ConvertedField> {
 /** The fields of a track point that leave the phone. */
 export type PortablePoint = Omit<TrackPoint, 'accuracyM'>;
 
-export interface ExportedPoint extends Omit<PortablePoint, 'timeMs'> {
+interface ExportedPoint extends Omit<PortablePoint, 'timeMs'> {
   t: string;
 }
 

@@ -9,7 +9,7 @@ const POINTS_PER_PAGE = 1000;
 
 type PointRow = [timeMs: number, lat: number, lon: number, altM: number | null, speedMps: number];
 
-export interface ExportQueries {
+interface ExportQueries {
   /** Saved rides and rides to review, oldest first. */
   listFinishedRideIds(): string[];
   /** Yields the track in non-empty pages, oldest first. */

@@ -16,7 +16,7 @@ const FORMATS = {
 
 export type ExportFormat = keyof typeof FORMATS;
 
-export interface RideExporter {
+interface RideExporter {
   exportRide(rideId: string, format: ExportFormat, signal: AbortSignal): Promise<void>;
   /** Resolves to the number of rides in the file. With no ride, it shares nothing. */
   exportAllRides(job: TransferJob): Promise<number>;

@@ -20,7 +20,7 @@ const BYTES_PER_READ = 16 * 1024;
 const POINTS_PER_TRANSACTION = 500;
 const HIDDEN_STATE = { state: 'importing' } as const;
 
-export interface RideImporter {
+interface RideImporter {
   /** Never rejects: the result names whatever went wrong. */
   importFile(file: PickedFile, job: TransferJob): Promise<ImportResult>;
   /** Deletes a ride that stayed hidden because a write failed or the process died. */

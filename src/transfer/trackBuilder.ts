@@ -2,7 +2,7 @@ import type { TrackPoint } from '../rides/ride';
 import { MAX_POINTS_PER_RIDE, type SkipCause } from './importResult';
 import { getSkipCause, pointSchema } from './importSchema';
 
-export interface TrackBuilder {
+interface TrackBuilder {
   addPoint(value: unknown): void;
   /** Returns the points in time order, keeping the first of those that share a time. */
   buildTrack(): { points: TrackPoint[] } | { skipCause: SkipCause };
