@@ -65,6 +65,7 @@ const boardScreenScenarios: Scenario[] = [
     services.board.connect();
   }),
   createPairedScenario('board-connected', { ...MODEL_PRESETS.Plus, modeCount: 5, lightsOn: true }),
+  { ...createPairedScenario('board-controls', { modeCount: 4 }), scrollTo: 'Ride mode' },
   createModelScenario('board-model-v2', 'V2'),
   createModelScenario('board-model-v2-dual-plus', 'V2DualPlus'),
   createModelScenario('board-model-plus', 'Plus'),

@@ -9,7 +9,7 @@ import type { BoardStore } from './boardStore';
 import { BOARD_SERVICE_UUID, REMOTE_SERVICE_UUID, V1_SERVICE_UUID } from './protocol/uuids';
 import { mergeAdvertisement, type ScanResult } from './scanResult';
 
-export type BoardScanner = Pick<BoardService, 'scanStore' | 'startScan' | 'stopScan' | 'pairBoard'>;
+type BoardScanner = Pick<BoardService, 'scanStore' | 'startScan' | 'stopScan' | 'pairBoard'>;
 
 interface Dependencies {
   boardLink: BoardLink;

@@ -5,7 +5,7 @@ import { isKnownFirmware } from './protocol/firmware';
 /** Why a control cannot be used. The screen and the commands apply the same rules. */
 export type ControlLock = 'disconnected' | 'unknownBoard' | 'absent' | 'readOnly';
 
-export type ControlState = Pick<
+type ControlState = Pick<
   BoardState,
   'connection' | 'board' | 'modeCount' | 'modeSupport' | 'lightsSupport'
 >;

@@ -1,6 +1,6 @@
 import type { Cancel, Clock } from '../device/clock';
 
-export interface GattQueue {
+interface GattQueue {
   /** Starts `operation` once every earlier one has settled. */
   enqueue<Result>(operation: () => Promise<Result>, timeoutMs: number): Promise<Result>;
   /** Rejects the running operation. Those still waiting reject without starting. */

@@ -6,7 +6,7 @@ import type { WritableName } from './protocol/uuids';
 
 export type CommandResult = 'confirmed' | CommandFailure;
 
-export interface Command {
+interface Command {
   name: WritableName;
   value: Uint8Array;
   /** Called immediately before the write. True refuses the command. */

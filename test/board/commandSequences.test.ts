@@ -28,6 +28,8 @@ function createStepArbitrary(name, argument, weight) {
   return { arbitrary: fc.record({ name: fc.constant(name), argument, delayMs }), weight };
 }
 
+const latencyArbitrary = fc.constantFrom(0, 60, 60, 400, 1_500, 2_500, 8_000);
+
 const boardChanges = fc.oneof(
   fc.record({ speedMps: fc.constantFrom(0, 0, 0.9, 1.1, 7) }),
   fc.record({ isIgnoringWrites: fc.boolean() }),
@@ -35,24 +37,26 @@ const boardChanges = fc.oneof(
 );
 
 const sequenceArbitrary = fc.record({
-  isNotifying: fc.boolean(),
+  boardState: fc.record({ isNotifying: fc.boolean(), modeCount: fc.constantFrom(3, 4, 5) }),
+  latencyMs: latencyArbitrary,
   steps: fc.array(
     fc.oneof(
       createStepArbitrary('tapMode', fc.constantFrom(...RIDE_MODES), 8),
       createStepArbitrary('tapLights', fc.boolean(), 4),
       createStepArbitrary('updateBoard', boardChanges, 6),
-      createStepArbitrary('setLatency', fc.constantFrom(0, 60, 60, 400, 2_500, 8_000), 3),
+      createStepArbitrary('setLatency', latencyArbitrary, 3),
       createStepArbitrary('failWrites', fc.boolean(), 1),
       createStepArbitrary('restartBoard', fc.constantFrom(3, 4, 5), 1),
       createStepArbitrary('reconnect', fc.constant(null), 1),
     ),
-    { minLength: 10, maxLength: 40, size: 'max' },
+    { minLength: 3, maxLength: 25, size: 'max' },
   ),
 });
 
 /** Runs the steps, then gives the app a reachable board and time to settle. */
-async function runSequence({ isNotifying, steps }) {
-  const app = await createPairedApp({ isNotifying });
+async function runSequence({ boardState, latencyMs, steps }) {
+  const app = await createPairedApp(boardState);
+  app.fakes.boardLink.setConditions({ latencyMs });
   for (const { name, argument, delayMs } of steps) {
     STEP_RUNNERS[name](app, argument);
     await app.fakes.time.advanceAsync(delayMs);
@@ -77,7 +81,7 @@ const listWrites = (uuid) =>
   outcomes.flatMap(({ writes }) => writes).filter((write) => write.uuid === uuid);
 
 beforeAll(async () => {
-  for (const sequence of fc.sample(sequenceArbitrary, { seed: 1, numRuns: 80 })) {
+  for (const sequence of fc.sample(sequenceArbitrary, { seed: 1, numRuns: 120 })) {
     outcomes.push(await runSequence(sequence));
   }
 });

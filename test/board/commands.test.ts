@@ -70,6 +70,15 @@ describe('confirmation', () => {
     expect(getBoardState(app).lightsOn).toBe(true);
   });
 
+  test('reads back a write that outlasts the timeout', async () => {
+    const app = await createPairedApp({ isNotifying: false });
+    app.fakes.boardLink.setConditions({ latencyMs: 3_000 });
+    app.services.board.setLights(true);
+    await app.fakes.time.advanceAsync(6_000);
+
+    expect(getBoardState(app).lightsOn).toBe(true);
+  });
+
   test('reports a write error as no response', async () => {
     const app = await createPairedApp();
     app.fakes.boardLink.setConditions({ shouldFail: ({ type }) => type === 'write' });

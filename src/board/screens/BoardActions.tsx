@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
-import Plug from 'lucide-react-native/icons/plug';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
-import Unplug from 'lucide-react-native/icons/unplug';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../ServicesContext';
@@ -11,24 +9,6 @@ import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { navigateBack } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
-import { useBoardState } from './useBoardState';
-
-function ConnectionRow(): ReactElement | null {
-  const { board } = useServices();
-  const isDisconnected = useBoardState(({ connection }) => connection === 'disconnected');
-  const hasAccess = useBoardState(({ access }) => access === 'granted');
-  if (isDisconnected) {
-    return hasAccess ? <ListRow icon={Plug} title="Connect" onPress={board.connect} /> : null;
-  }
-  return (
-    <ListRow
-      icon={Unplug}
-      title="Disconnect"
-      description="Frees the board for your watch."
-      onPress={board.disconnect}
-    />
-  );
-}
 
 export function BoardActions({ boardName }: { boardName: string }): ReactElement {
   const { board } = useServices();
@@ -43,8 +23,7 @@ export function BoardActions({ boardName }: { boardName: string }): ReactElement
 
   return (
     <>
-      <ListSection title="Connection">
-        <ConnectionRow />
+      <ListSection title="Pairing">
         <ListRow icon={Search} title="Pair another board" onPress={() => router.push('/scan')} />
         <ListRow
           icon={Trash}

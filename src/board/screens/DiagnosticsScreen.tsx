@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BatteryHealthCard } from '../../range/BatteryHealthCard';
+import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -16,6 +18,18 @@ import { ConnectionStatus } from './ConnectionStatus';
 import { BatterySection, BoardSection } from './DiagnosticsSections';
 import { formatOdometer } from './formatBoardValues';
 import { useBoardState } from './useBoardState';
+
+function ConnectionButton(): ReactElement | null {
+  const { board } = useServices();
+  const isDisconnected = useBoardState(({ connection }) => connection === 'disconnected');
+  const hasAccess = useBoardState(({ access }) => access === 'granted');
+  if (!hasAccess) return null;
+  return isDisconnected ? (
+    <Button label="Connect" isCompact onPress={board.connect} />
+  ) : (
+    <Button label="Disconnect" variant="secondary" isCompact onPress={board.disconnect} />
+  );
+}
 
 export function DiagnosticsScreen(): ReactElement {
   const board = useBoardState((state) => state.board);
@@ -38,11 +52,14 @@ export function DiagnosticsScreen(): ReactElement {
     <Screen title="Diagnostics" isPushed>
       <Card style={styles.summary}>
         <ConnectionStatus detail={getBoardName(board)} />
-        <Statistic
-          label="Total mileage"
-          measurement={formatOdometer(board.odometerKm, units)}
-          size={56}
-        />
+        <View style={styles.mileage}>
+          <Statistic
+            label="Total mileage"
+            measurement={formatOdometer(board.odometerKm, units)}
+            size={56}
+          />
+          <ConnectionButton />
+        </View>
       </Card>
       <BoardNotices />
       <BoardSection board={board} />
@@ -55,4 +72,11 @@ export function DiagnosticsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
+  mileage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
 });

@@ -42,7 +42,7 @@ export function PairingSteps(): ReactElement {
         <Power size={20} color={colors.text} />
       </Step>
       <Step
-        title="Press its power button 5 times"
+        title="Press its power button five times"
         description="Quickly, on the board and not the remote. The light flashes blue."
         isEmphasized
       >
@@ -50,7 +50,10 @@ export function PairingSteps(): ReactElement {
           5×
         </Text>
       </Step>
-      <Step title="Tap it when it appears" description="Then accept your phone's pairing request.">
+      <Step
+        title="Tap your board in the list"
+        description="Then accept your phone's pairing request."
+      >
         <Pointer size={20} color={colors.text} />
       </Step>
     </ListSection>

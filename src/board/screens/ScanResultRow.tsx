@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     gap: 3,
-    width: 44,
+    width: 30,
   },
   bar: { width: 5, borderRadius: 2 },
   text: { flex: 1 },
