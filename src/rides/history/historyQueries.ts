@@ -27,7 +27,7 @@ export interface HistoryTotals {
 }
 
 /** Each query covers saved rides only, and none reads a track point. */
-export interface HistoryQueries {
+interface HistoryQueries {
   getTotals(): HistoryTotals;
   getDistanceM(period: LocalPeriod): number;
   /** Newest first. */
