@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { REMOTE_ADVERTISEMENT } from '../../dev/fakes/fakeBoardLink';
+import { buildRide } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { createPairedApp } from './boardSupport';
@@ -39,6 +40,20 @@ describe('Board', () => {
     ]) {
       expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
     }
+  });
+
+  test('applies the mode factors to a learned range', async () => {
+    const app = await createPairedApp({ mode: 'Eco', batteryPct: 100, batterySerial: '0000002A' });
+    const modeUsage = [{ mode: 'Expert', distanceM: 5_000, batteryUsedPct: 50 }];
+    for (const id of ['first', 'second', 'third']) {
+      app.services.rides.insertRide(buildRide({ id, batterySerial: '0000002A', modeUsage }), []);
+    }
+    await renderApp(app);
+    expect(screen.getByText('From your last 3 rides')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Range in Eco, 11.0 km')).toBeOnTheScreen();
+
+    await pressControl(app, 'radio', /^Pro/);
+    expect(screen.getByLabelText('Range in Pro, 9.0 km')).toBeOnTheScreen();
   });
 
   test('asks the rider to slow down before a mode change', async () => {
