@@ -1,6 +1,7 @@
 import type { Clock } from '../device/clock';
 
-const MAX_SLICE_MS = 25;
+/** About one frame. */
+const MAX_SLICE_MS = 16;
 
 export interface TimeSlice {
   /** Lets the screen and the recorder run once the slice is used up, then starts the next one. */
