@@ -47,6 +47,18 @@ const pauseSchema = z
   .object({ startedAtMs: timeMsSchema, endedAtMs: timeMsSchema })
   .refine(({ startedAtMs, endedAtMs }) => startedAtMs < endedAtMs);
 
+interface Interval {
+  startedAtMs: number;
+  endedAtMs: number;
+}
+
+/** Whether the start, the ends of each pause and the end are in chronological order. */
+function isChronological(ride: Interval & { pauses: Interval[] }): boolean {
+  const pauseTimesMs = ride.pauses.flatMap((pause) => [pause.startedAtMs, pause.endedAtMs]);
+  const timesMs = [ride.startedAtMs, ...pauseTimesMs, ride.endedAtMs];
+  return timesMs.every((timeMs, index) => index === 0 || timesMs[index - 1] <= timeMs);
+}
+
 const payloadSchema = z
   .object({
     version: z.literal(PAYLOAD_VERSION),
@@ -58,7 +70,7 @@ const payloadSchema = z
     fixes: z.array(fixSchema),
     boardReadings: z.array(boardReadingSchema),
   })
-  .refine(({ startedAtMs, endedAtMs }) => startedAtMs <= endedAtMs);
+  .refine(isChronological);
 
 const newerPayloadSchema = z.object({ version: z.int().gt(PAYLOAD_VERSION) });
 

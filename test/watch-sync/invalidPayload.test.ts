@@ -8,6 +8,15 @@ function encodeWithChanges(changes) {
   return JSON.stringify({ ...payload, ...changes });
 }
 
+/** Each interval is in seconds since the start. */
+function encodeWithPauses(...intervals) {
+  const pauses = intervals.map(([startSec, endSec]) => ({
+    startedAtMs: payload.startedAtMs + startSec * 1000,
+    endedAtMs: payload.startedAtMs + endSec * 1000,
+  }));
+  return encodeWithChanges({ pauses });
+}
+
 test.each([
   ['an empty file', ''],
   ['truncated JSON', encodeWithChanges({}).slice(0, -20)],
@@ -17,9 +26,16 @@ test.each([
   ['an end before the start', encodeWithChanges({ endedAtMs: payload.startedAtMs - 1 })],
   ['an end beyond the range of dates', encodeWithChanges({ endedAtMs: 9e15 })],
   ['a fix without a position', encodeWithChanges({ fixes: [{ timeMs: 1 }] })],
-  ['a negative pause', encodeWithChanges({ pauses: [{ startedAtMs: 2, endedAtMs: 1 }] })],
+  ['a negative pause', encodeWithPauses([2, 1])],
+  ['a pause before the start', encodeWithPauses([-60, 5])],
+  ['a pause after the end', encodeWithPauses([5, 60])],
+  ['overlapping pauses', encodeWithPauses([1, 9], [2, 8])],
 ])('rejects %s', (_, text) => {
   expect(parseWatchPayload(text)).toEqual({ rejection: 'invalid' });
+});
+
+test('accepts adjacent pauses that reach the start and the end', () => {
+  expect(parseWatchPayload(encodeWithPauses([0, 5], [5, 10]))).toHaveProperty('payload');
 });
 
 test('tells a newer version from a damaged file', () => {
