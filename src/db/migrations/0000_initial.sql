@@ -14,6 +14,13 @@ CREATE TABLE `boards` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `boards_serial_unique` ON `boards` (`serial`);--> statement-breakpoint
+CREATE TABLE `fired_alerts` (
+	`ride_id` text NOT NULL,
+	`alert_key` text NOT NULL,
+	PRIMARY KEY(`ride_id`, `alert_key`),
+	FOREIGN KEY (`ride_id`) REFERENCES `rides`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `rides` (
 	`row_key` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
