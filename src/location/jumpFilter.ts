@@ -1,6 +1,6 @@
 import { getDistanceM } from '../geo/geometry';
 import type { Fix } from './locationSource';
-import { getElapsedSec, getImpliedSpeedMps, getUncertaintyM } from './validFix';
+import { getElapsedSec, getImpliedSpeedMps, getUncertaintyM } from './motion';
 
 /**
  * Drops repeated fixes and position jumps. A fix that the last accepted one cannot explain is held
@@ -15,12 +15,19 @@ interface JumpFilter {
 
 /** How much faster than its known speed a fix may have travelled without confirmation. */
 const SPEED_MARGIN_MPS = 5;
+const MAX_ACCELERATION_MPS2 = 3;
 /** Confirming a longer gap keeps one wrong timestamp from making every later fix look old. */
 const MAX_UNCONFIRMED_GAP_SEC = 15 * 60;
 
 function isReachable(from: Fix, to: Fix, recentSpeedMps: number): boolean {
   const elapsedSec = getElapsedSec(from, to);
-  const speedMps = Math.max(recentSpeedMps, from.speedMps ?? 0, to.speedMps ?? 0);
+  const knownSpeedMps = Math.max(recentSpeedMps, from.speedMps ?? 0);
+  // A jump often comes with a spike in the reported speed, which must not explain it.
+  const newSpeedMps = Math.min(
+    to.speedMps ?? 0,
+    knownSpeedMps + MAX_ACCELERATION_MPS2 * elapsedSec,
+  );
+  const speedMps = Math.max(knownSpeedMps, newSpeedMps);
   const maxDistanceM = (speedMps + SPEED_MARGIN_MPS) * elapsedSec + getUncertaintyM(from, to);
   return elapsedSec <= MAX_UNCONFIRMED_GAP_SEC && getDistanceM(from, to) <= maxDistanceM;
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../device/clock';
 import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { AppLifecycle } from '../device/system';
+import { createClockOffset } from './clockOffset';
 import { createFixPipeline } from './fixPipeline';
 import { createGpsSession } from './gpsSession';
 import type {
@@ -38,11 +39,13 @@ export function createLocationService(dependencies: Dependencies): LocationServi
   });
   const locateSlot = createDeadlineSlot(clock, updateSession);
   let pipeline = createFixPipeline();
+  let clockOffset = createClockOffset();
   let lastPoint: Fix | undefined;
   let isTracking = false;
 
   function openSession(): void {
     pipeline = createFixPipeline();
+    clockOffset = createClockOffset();
     lastPoint = undefined;
     staleSlot.setDeadline(null);
     session.openSession();
@@ -92,14 +95,17 @@ export function createLocationService(dependencies: Dependencies): LocationServi
   }
 
   function handleFix(fix: Fix): void {
+    // The offset is constant from the first point on, so that it changes no interval.
+    if (!lastPoint) clockOffset.addDelivery(fix, clock.getNowMs());
     const points = pipeline.addFix(fix);
     const heldFixes = pipeline.getHeldFixes();
     lastPoint = points.at(-1) ?? lastPoint;
     // With nothing recent to contradict it, a held fix is shown although it is not yet recorded.
     const hasRecentPoint = lastPoint && fix.timeMs - lastPoint.timeMs < FIX_LIFETIME_MS;
     const fixToShow = hasRecentPoint ? points.at(-1) : heldFixes.at(-1);
-    if (fixToShow) publishFix(fixToShow);
-    listeners.forEach((listener) => listener(points, heldFixes.length));
+    if (fixToShow) publishFix(clockOffset.toClockTime(fixToShow));
+    const clockPoints = points.map(clockOffset.toClockTime);
+    listeners.forEach((listener) => listener(clockPoints, heldFixes.length));
   }
 
   function handleFixes(fixes: Fix[]): void {

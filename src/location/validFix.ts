@@ -1,11 +1,8 @@
-import { getDistanceM, type Coordinate } from '../geo/geometry';
+import type { Coordinate } from '../geo/geometry';
 import type { Fix } from './locationSource';
+import { MAX_POSSIBLE_SPEED_MPS } from './motion';
 
 const MAX_ACCURACY_M = 30;
-const ASSUMED_ACCURACY_M = 5;
-
-/** Nothing that carries a rider on the ground is this fast, short of a high-speed train. */
-export const MAX_POSSIBLE_SPEED_MPS = 50;
 
 function isValidPosition({ lat, lon }: Coordinate): boolean {
   const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
@@ -31,22 +28,4 @@ export function toValidFix({ timeMs, lat, lon, altM, speedMps, accuracyM }: Fix)
     speedMps: isValidSpeed ? speedMps : null,
     accuracyM,
   };
-}
-
-export function getElapsedSec(from: Fix, to: Fix): number {
-  return (to.timeMs - from.timeMs) / 1000;
-}
-
-/** The speed that the straight line between two fixes implies. */
-export function getImpliedSpeedMps(from: Fix, to: Fix): number {
-  return getDistanceM(from, to) / getElapsedSec(from, to);
-}
-
-/** The displacement between two fixes that their independent position errors can explain. */
-export function getUncertaintyM(from: Fix, to: Fix): number {
-  return Math.hypot(from.accuracyM ?? ASSUMED_ACCURACY_M, to.accuracyM ?? ASSUMED_ACCURACY_M);
-}
-
-export function isDisplaced(from: Fix, to: Fix): boolean {
-  return getDistanceM(from, to) > getUncertaintyM(from, to);
 }

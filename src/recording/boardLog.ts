@@ -1,7 +1,7 @@
 import type { Board, BoardState } from '../board/boardService.types';
+import { isMoving } from '../location/motion';
 import { createModeUsageTracker } from '../range/modeUsageTracker';
 import type { Ride } from '../rides/ride';
-import { isMoving } from './statistics/segment';
 
 type BoardFields = Pick<
   Ride,

@@ -71,6 +71,12 @@ describe('jumps', () => {
     expect(getAcceptedSeconds(fixes)).toEqual([0, 1, 2, 3, 5, 6]);
   });
 
+  test('drops a jump that comes with a spike in the reported speed', () => {
+    const fixes = buildFixes(6, 5).with(4, buildFix(4, 60, { speedMps: 40 }));
+
+    expect(getAcceptedSeconds(fixes)).toEqual([0, 1, 2, 3, 5, 6]);
+  });
+
   test('drops a jump that lasts two fixes', () => {
     const fixes = buildFixes(6, 5).with(3, buildFix(3, 215)).with(4, buildFix(4, 220));
 
@@ -116,6 +122,20 @@ describe('speed', () => {
     );
 
     expect(new Set(getSpeeds(fixes))).toEqual(new Set([0]));
+  });
+
+  test('does not derive speed from the jitter that follows a stop', () => {
+    const stop = [50, 50, 50, 50, 53, 47, 53].map((northM, index) =>
+      buildFix(11 + index, northM, { speedMps: null }),
+    );
+
+    expect(getSpeeds([...buildFixes(10, 5), ...stop]).slice(-3)).toEqual([0, 0, 0]);
+  });
+
+  test('derives a 0 between two reported speeds while the position advances', () => {
+    const fixes = buildFixes(10, 5, (second) => (second === 6 ? { speedMps: 0 } : {}));
+
+    expect(getSpeeds(fixes)[6]).toBeCloseTo(5);
   });
 
   test('believes a reported 0 directly after a stop', () => {

@@ -1,6 +1,6 @@
+import { isMoving } from '../../location/motion';
 import type { TrackPoint } from '../../rides/ride';
 import { isPaused } from '../pauses';
-import { isMoving } from '../statistics/segment';
 import type { MachineRules, MachineState, RideTimeline } from './machine.types';
 import { hasMovedUntil } from './timeline';
 

@@ -1,5 +1,5 @@
+import { isMoving } from '../../location/motion';
 import type { TrackPoint } from '../../rides/ride';
-import { isMoving } from '../statistics/segment';
 import type { MachineRules, MachineState } from './machine.types';
 
 const START_SPEED_MPS = 2.5;

@@ -1,6 +1,7 @@
+import { isMoving } from '../../location/motion';
 import type { Pause, TrackPoint } from '../../rides/ride';
 import { isAcrossPause, isDuringPause, isPaused } from '../pauses';
-import { isMoving, measureSegment } from '../statistics/segment';
+import { measureSegment } from '../statistics/segment';
 import type { RideTimeline } from './machine.types';
 
 export function createTimeline(startedAtMs: number, pauses: Pause[]): RideTimeline {

@@ -1,5 +1,10 @@
 import { getDistanceM } from '../../geo/geometry';
-import { getElapsedSec, isDisplaced, MAX_POSSIBLE_SPEED_MPS } from '../../location/validFix';
+import {
+  getElapsedSec,
+  isDisplaced,
+  isMoving,
+  MAX_POSSIBLE_SPEED_MPS,
+} from '../../location/motion';
 import type { TrackPoint } from '../../rides/ride';
 
 /** What the interval between two consecutive points adds to a ride. */
@@ -9,15 +14,10 @@ interface Segment {
   speedMps: number;
 }
 
-const MIN_MOVING_SPEED_MPS = 0.5;
 /** Beyond this interval, the speeds at its ends no longer describe it. */
 const MAX_SAMPLE_INTERVAL_SEC = 10;
 
 const STATIONARY_SEGMENT: Segment = { distanceM: 0, movingSec: 0, speedMps: 0 };
-
-export function isMoving(speedMps: number): boolean {
-  return speedMps >= MIN_MOVING_SPEED_MPS;
-}
 
 export function measureSegment(from: TrackPoint, to: TrackPoint): Segment {
   const elapsedSec = getElapsedSec(from, to);

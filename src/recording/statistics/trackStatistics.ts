@@ -1,7 +1,8 @@
+import { isMoving } from '../../location/motion';
 import type { Pause, TrackPoint } from '../../rides/ride';
 import { isAcrossPause } from '../pauses';
 import { createElevationGain } from './elevationGain';
-import { isMoving, measureSegment } from './segment';
+import { measureSegment } from './segment';
 
 interface TrackTotals {
   distanceM: number;
