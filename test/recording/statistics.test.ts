@@ -111,6 +111,30 @@ describe('elevation gain', () => {
     expect(elevGainM).toBeLessThanOrEqual(50);
   });
 
+  test('ignores noise of 1.5 m that wanders slowly', () => {
+    expect(measureGainM(600, (second) => 600 + 1.5 * Math.cos(second / 3))).toBe(0);
+  });
+
+  test('measures rolling hills from one fix per 12 s', () => {
+    // Five hills of 10 m, one every 2 min.
+    const fixes = buildFixes(600, 5, (second) => ({
+      altM: 605 - 5 * Math.cos((second * Math.PI) / 60),
+    })).filter((_, second) => second % 12 === 0);
+
+    expect(measureRide(fixes).elevGainM).toBeGreaterThan(38);
+  });
+
+  test('measures a climb whose stretches between stops are each below the threshold', () => {
+    // 2,000 m at a 1 % grade, with a stop of 2 s after every 150 m.
+    const fixes = Array.from({ length: 428 }, (_, second) => {
+      const northM = Math.floor(second / 32) * 150 + Math.min(second % 32, 30) * 5;
+      const speedMps = second % 32 === 0 || second % 32 === 31 ? 0 : 5;
+      return buildFix(second, northM, { speedMps, altM: 600 + northM * 0.01 });
+    });
+
+    expect(measureRide(fixes).elevGainM).toBeGreaterThan(15);
+  });
+
   test('ignores a descent', () => {
     expect(measureGainM(200, (second) => 600 - second * 0.25)).toBe(0);
   });
