@@ -11,6 +11,7 @@ import {
   createLine,
   EMPTY_COLLECTION,
   toLonLat,
+  unwrapLongitude,
 } from './routeFeatures';
 import type { LonLat } from './routeMap.types';
 import { countVertices, simplifyLines } from './simplifyLines';
@@ -63,15 +64,21 @@ export function createLiveRoute({ recorder }: Dependencies): LiveRoute {
   }));
   let bodySegments: LonLat[][] = [];
   let tailSegments: LonLat[][] = [];
+  let firstPoint: TrackPoint | undefined;
+
+  function toVertex(point: TrackPoint): LonLat {
+    return toLonLat(unwrapLongitude(point, firstPoint ?? point));
+  }
 
   function replaceBody(segments: LonLat[][], lastPoint: TrackPoint | null): void {
     bodySegments = segments;
-    tailSegments = lastPoint ? [[toLonLat(lastPoint)]] : [];
+    tailSegments = lastPoint ? [[toVertex(lastPoint)]] : [];
     store.setState({ body: createRouteCollection(segments), tail: EMPTY_COLLECTION, lastPoint });
   }
 
   function resetRoute(points: TrackPoint[], pauses: Pause[]): void {
-    const segments = splitTrack(points, pauses).map((segment) => segment.map(toLonLat));
+    firstPoint = points[0];
+    const segments = splitTrack(points, pauses).map((segment) => segment.map(toVertex));
     replaceBody(simplifyLines(segments, COMPACTED_BODY_VERTEX_COUNT), points.at(-1) ?? null);
   }
 
@@ -82,7 +89,7 @@ export function createLiveRoute({ recorder }: Dependencies): LiveRoute {
       replaceBody(mergeSegments(bodySegments, tailSegments), lastPoint);
     }
     if (isTrackGap(lastPoint, point, pauses)) tailSegments.push([]);
-    tailSegments[tailSegments.length - 1].push(toLonLat(point));
+    tailSegments[tailSegments.length - 1].push(toVertex(point));
     store.setState({ tail: createRouteCollection(tailSegments), lastPoint: point });
   }
 

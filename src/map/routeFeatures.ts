@@ -11,6 +11,15 @@ export function toLonLat({ lon, lat }: Coordinate): LonLat {
   return [lon, lat];
 }
 
+/** Continues the longitude past ±180° on the side of `origin`, so that a line does not wrap. */
+export function unwrapLongitude<Position extends Coordinate>(
+  position: Position,
+  origin: Coordinate,
+): Position {
+  const turnCount = Math.round((origin.lon - position.lon) / 360);
+  return turnCount === 0 ? position : { ...position, lon: position.lon + 360 * turnCount };
+}
+
 export function createCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }

@@ -2,7 +2,14 @@ import type { FeatureCollection } from 'geojson';
 
 import type { Pause, TrackPoint } from '../rides/ride';
 import { splitTrack } from '../rides/splitTrack';
-import { createCollection, createDot, createGapLines, createLine, toLonLat } from './routeFeatures';
+import {
+  createCollection,
+  createDot,
+  createGapLines,
+  createLine,
+  toLonLat,
+  unwrapLongitude,
+} from './routeFeatures';
 import type { MapBounds } from './routeMap.types';
 import { simplifyLines } from './simplifyLines';
 
@@ -46,8 +53,9 @@ function getBounds(points: TrackPoint[]): MapBounds {
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }
 
-/** `points` must not be empty. */
-export function buildSavedRoute(points: TrackPoint[], pauses: Pause[]): SavedRoute {
+/** `track` must not be empty. */
+export function buildSavedRoute(track: TrackPoint[], pauses: Pause[]): SavedRoute {
+  const points = track.map((point) => unwrapLongitude(point, track[0]));
   const segments = splitTrack(points, pauses);
   const chunkLength = Math.max(MIN_CHUNK_LENGTH, Math.ceil(points.length / TARGET_CHUNK_COUNT));
   const chunks = segments.flatMap((segment) => splitIntoChunks(segment, chunkLength));

@@ -4,7 +4,7 @@ import {
   MAX_TAIL_VERTEX_COUNT,
 } from '../../src/map/liveRoute';
 import { toLonLat } from '../../src/map/routeFeatures';
-import { generateTrack, getLines, getTotalLengthM } from './mapSupport';
+import { buildAntimeridianTrack, generateTrack, getLines, getTotalLengthM } from './mapSupport';
 
 /** Appends `points` one by one, and returns every state that the store published. */
 function recordStates(points) {
@@ -77,4 +77,12 @@ test('a reset without points clears the route', () => {
   emitEvent({ type: 'reset', points: [], pauses: [] });
 
   expect(getLines('route', states.at(-1).body, states.at(-1).tail)).toEqual([]);
+});
+
+test('a line across the 180° meridian does not circle the globe', () => {
+  const { states } = recordStates(buildAntimeridianTrack());
+
+  const [line] = getLines('route', states.at(-1).tail);
+
+  expect(line.at(-1)[0]).toBeCloseTo(180.001, 6);
 });

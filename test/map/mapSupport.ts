@@ -1,9 +1,16 @@
 import { generateRideFixes } from '../../dev/generateRideFixes';
 import { getDistanceM } from '../../src/geo/geometry';
 import type { TrackPoint } from '../../src/rides/ride';
+import { buildTrackPoints } from '../support/buildRide';
 
 export function generateTrack(durationSec: number) {
   return generateRideFixes({ startTimeMs: 0, durationSec, seed: 1 }) as TrackPoint[];
+}
+
+/** Eastwards from 179.999° E to 179.999° W. */
+export function buildAntimeridianTrack() {
+  const lons = [179.999, 179.9995, -179.9995, -179.999];
+  return buildTrackPoints(lons.length).map((point, index) => ({ ...point, lon: lons[index] }));
 }
 
 /** The coordinates of every line of `kind` in `collections`. */

@@ -1,7 +1,7 @@
 import { toLonLat } from '../../src/map/routeFeatures';
 import { buildSavedRoute, MAX_SAVED_VERTEX_COUNT } from '../../src/map/savedRoute';
 import { buildTrackPoints } from '../support/buildRide';
-import { generateTrack, getLines, getTotalLengthM } from './mapSupport';
+import { buildAntimeridianTrack, generateTrack, getLines, getTotalLengthM } from './mapSupport';
 
 test('a ride of ten hours has a bounded number of vertices', () => {
   const { features } = buildSavedRoute(generateTrack(10 * 3600), []);
@@ -46,4 +46,10 @@ test('a single point has bounds with an area', () => {
     expect.closeTo(0.002, 6),
     expect.closeTo(0.002, 6),
   ]);
+});
+
+test('a route across the 180° meridian has bounds around itself only', () => {
+  const [west, , east] = buildSavedRoute(buildAntimeridianTrack(), []).bounds;
+
+  expect([west, east]).toEqual([expect.closeTo(179.999, 6), expect.closeTo(180.001, 6)]);
 });
