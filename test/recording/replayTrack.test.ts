@@ -28,3 +28,9 @@ test('saves a ride that ended automatically before the last point', async () => 
 
   expect(rides).toMatchObject([{ endReason: 'inactivity', endedAtMs: START_TIME_MS + 100_000 }]);
 });
+
+test('does not advance the clock to one timestamp in the future', async () => {
+  const track = { points: points.with(50, { ...points[50], t: START_TIME_MS + 86_400_000 }) };
+
+  expect(await replay(track, { autoEnd: true })).toMatchObject([{ durationSec: 100 }]);
+});
