@@ -14,5 +14,5 @@ export function ReturnRangeNotice(): ReactElement | null {
     useServices().roundTrip.store,
     useShallow(({ warning }) => warning && describeReturnWarning(warning, units)),
   );
-  return text && <Notice icon={Undo2} {...text} />;
+  return text && <Notice fill="floating" icon={Undo2} {...text} />;
 }

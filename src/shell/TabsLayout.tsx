@@ -5,6 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Settings from 'lucide-react-native/icons/settings';
 import Zap from 'lucide-react-native/icons/zap';
 import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '../ServicesContext';
 import { TabBar } from '../ui/TabBar';
@@ -19,6 +20,7 @@ const TABS = [
 export function TabsLayout(): ReactElement {
   const { recorder } = useServices();
   const router = useRouter();
+  const isRiding = useStore(recorder.store, ({ phase }) => phase !== 'idle');
 
   // A launch that recovered a ride opens on it.
   useEffect(() => {
@@ -32,7 +34,11 @@ export function TabsLayout(): ReactElement {
         <Tabs.Screen
           key={name}
           name={name}
-          options={{ title, tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> }}
+          options={{
+            title,
+            tabBarBadge: name === 'ride' && isRiding ? 'A ride is in progress' : undefined,
+            tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
+          }}
         />
       ))}
     </Tabs>

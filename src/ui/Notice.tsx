@@ -15,8 +15,8 @@ interface NoticeProps {
   icon?: LucideIcon;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
-  /** `surface` on a screen's background or a map, `surfaceRaised` on a card or sheet. */
-  fill?: 'surface' | 'surfaceRaised';
+  /** `surface` on a screen's background, `surfaceRaised` on a card or sheet, `floating` over content. */
+  fill?: 'surface' | 'surfaceRaised' | 'floating';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,7 +34,14 @@ export function Notice({
   const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
-    <View style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: colors[fill] },
+        fill === 'floating' && styles.floating,
+        style,
+      ]}
+    >
       {!isLargeText && <Icon size={20} color={colors[tone]} />}
       <View style={styles.body}>
         <Text variant="bodyStrong" tone={isLargeText ? tone : 'text'}>
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: RADII.card,
   },
+  floating: { boxShadow: '0 2px 12px #00000026' },
   body: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginLeft: -SPACING.lg, marginBottom: -10 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomFade } from './BottomFade';
 import { IconButton } from './IconButton';
 import { useTabBarInset } from './TabBar';
 import { Text } from './Text';
@@ -61,10 +62,15 @@ export function Screen({
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       {header.isPushed && <View style={styles.fixedHeader}>{headerElement}</View>}
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      {/* "handled" lets a tap reach an editor's buttons while its keyboard is open. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {!header.isPushed && headerElement}
         {children}
       </ScrollView>
+      {!header.isPushed && <BottomFade />}
     </View>
   );
 }

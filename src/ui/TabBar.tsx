@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GlassSurface } from './GlassSurface';
+import { StatusDot } from './Pill';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from './tokens';
@@ -21,7 +22,12 @@ export function useTabBarInset(): number {
   return useTabBarOffset() + TAB_BAR_HEIGHT;
 }
 
-export function TabBar({ state, descriptors, navigateToTab }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  emitter,
+  navigateToTab,
+}: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
   const tabWidthPct = 100 / state.routes.length;
@@ -43,7 +49,7 @@ export function TabBar({ state, descriptors, navigateToTab }: BottomTabBarProps)
           ]}
         />
         {state.routes.map((route, index) => {
-          const { title = route.name, tabBarIcon } = descriptors[route.key].options;
+          const { title = route.name, tabBarIcon, tabBarBadge } = descriptors[route.key].options;
           const isSelected = index === selectedIndex;
           const tone = isSelected ? 'accentText' : 'textSecondary';
           return (
@@ -52,10 +58,22 @@ export function TabBar({ state, descriptors, navigateToTab }: BottomTabBarProps)
               role="tab"
               label={title}
               aria-selected={isSelected}
-              onPress={() => navigateToTab(route.key)}
+              accessibilityHint={tabBarBadge?.toString()}
+              onPress={() => {
+                // A list listens for this event to scroll to its top.
+                emitter.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                if (!isSelected) navigateToTab(route.key);
+              }}
               style={styles.tab}
             >
-              {tabBarIcon?.({ focused: isSelected, color: colors[tone], size: 22 })}
+              <View>
+                {tabBarIcon?.({ focused: isSelected, color: colors[tone], size: 22 })}
+                {tabBarBadge !== undefined && !isSelected && (
+                  <View style={styles.badge}>
+                    <StatusDot tone="danger" />
+                  </View>
+                )}
+              </View>
               <Text variant="footnote" tone={tone} maxScale={1.3} numberOfLines={1}>
                 {title}
               </Text>
@@ -76,6 +94,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  badge: { position: 'absolute', top: -1, right: -10 },
   tabs: { flex: 1, flexDirection: 'row' },
   indicator: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.pill },
   tab: {

@@ -65,7 +65,7 @@ export function ToastHost(): ReactElement | null {
       <Notice
         title={toast.title}
         message={toast.message}
-        fill="surfaceRaised"
+        fill="floating"
         {...(toast.isSuccess && { icon: CircleCheck, tone: 'success' })}
       />
     </Animated.View>

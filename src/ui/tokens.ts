@@ -4,6 +4,8 @@ const DARK_COLORS = {
   background: '#0E0F11',
   surface: '#1A1C1F',
   surfaceRaised: '#26292D',
+  /** A message over a map or other content. */
+  floating: '#2C3035',
   text: '#F5F5F4',
   textSecondary: '#9DA2A9',
   accent: '#FF6A13',
@@ -30,6 +32,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     background: '#F5F4F1',
     surface: '#FFFFFF',
     surfaceRaised: '#E9E7E2',
+    floating: '#FFFFFF',
     text: '#15161A',
     textSecondary: '#62666D',
     accent: '#FF6A13',

@@ -1,7 +1,7 @@
 import { COLORS } from '../../src/ui/tokens';
 
 const TEXT_TONES = ['text', 'textSecondary', 'accentText', 'success', 'warning', 'danger'];
-const FILLS = ['background', 'surface', 'surfaceRaised'];
+const FILLS = ['background', 'surface', 'surfaceRaised', 'floating'];
 const PAIRS = [
   ...TEXT_TONES.flatMap((tone) => FILLS.map((fill) => [tone, fill])),
   ['onAccent', 'accent'],

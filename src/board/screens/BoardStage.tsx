@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { BoardModel } from '../../db/enums';
 import { useServices } from '../../ServicesContext';
+import { useIsScreenVisible } from '../../shell/useVisibleStore';
 import { SPACING } from '../../ui/tokens';
 import { useBoardState } from './useBoardState';
 
@@ -13,18 +12,13 @@ const FALLBACK_MODEL: BoardModel = 'V2';
 
 /** The 3D board, in the height that the rest of the screen leaves. */
 export function BoardStage({ model }: { model: BoardModel | null }): ReactElement {
-  const { BoardView, lifecycle } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useStore(lifecycle, (state) => state.isForeground);
+  const { BoardView } = useServices();
+  const isVisible = useIsScreenVisible();
   const lightsOn = useBoardState((state) => state.lightsOn === true);
   return (
     <View style={styles.stage}>
       <View style={StyleSheet.absoluteFill}>
-        <BoardView
-          model={model ?? FALLBACK_MODEL}
-          lightsOn={lightsOn}
-          isVisible={isFocused && isForeground}
-        />
+        <BoardView model={model ?? FALLBACK_MODEL} lightsOn={lightsOn} isVisible={isVisible} />
       </View>
     </View>
   );

@@ -30,7 +30,7 @@ export function CommandFailureNotice(): ReactElement | null {
       entering={FadeInUp}
       style={[styles.overlay, { top: insets.top + HEADER_HEIGHT }]}
     >
-      <Notice {...NOTICES[failure]} fill="surfaceRaised" />
+      <Notice {...NOTICES[failure]} fill="floating" />
     </Animated.View>
   );
 }

@@ -18,7 +18,7 @@ import { BatteryTile } from './BatteryTile';
 import { SpeedGauge } from './SpeedGauge';
 import { useIsShortScreen } from './useIsShortScreen';
 import { useLiveDurationSec } from './useLiveDurationSec';
-import { useVisibleStore } from './useVisibleStore';
+import { useVisibleStore } from '../../shell/useVisibleStore';
 
 // Each tile selects its formatted text, so it renders only when that text changes.
 

@@ -46,6 +46,7 @@ export function LocationProblemNotice({ access }: { access: BlockedAccess }): Re
   const { systemUi } = useServices();
   return (
     <Notice
+      fill="floating"
       {...EXPLANATIONS[access]}
       action={{ label: 'Open Settings', onPress: () => systemUi.openSettings() }}
     />

@@ -5,7 +5,7 @@ import { LiveRouteMap } from '../../map/LiveRouteMap';
 import type { MapPadding } from '../../map/routeMap.types';
 import { useServices } from '../../ServicesContext';
 import { Illustration } from '../../ui/Illustration';
-import { useVisibleStore } from './useVisibleStore';
+import { useVisibleStore } from '../../shell/useVisibleStore';
 
 interface RideBackdropProps {
   padding: MapPadding;

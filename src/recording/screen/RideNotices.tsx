@@ -17,6 +17,7 @@ function LocationNotice(): ReactElement | null {
   if (signal === 'good') return null;
   return (
     <Notice
+      fill="floating"
       icon={SatelliteDish}
       title={signal === 'lost' ? 'No GPS signal' : 'Waiting for GPS'}
       message="Still recording. Your route continues as soon as there's a signal."
@@ -32,6 +33,7 @@ export function RideNotices(): ReactElement {
     <>
       {hasStorageFailure && (
         <Notice
+          fill="floating"
           icon={HardDrive}
           tone="danger"
           title="Can't save your ride right now"

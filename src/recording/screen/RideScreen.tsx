@@ -7,7 +7,7 @@ import { useTheme } from '../../ui/theme';
 import { isAccessBlocked, LocationProblemScreen } from './LocationProblem';
 import { RideDashboard } from './RideDashboard';
 import { SummarySheet } from './summary/SummarySheet';
-import { useIsScreenVisible } from './useVisibleStore';
+import { useIsScreenVisible } from '../../shell/useVisibleStore';
 
 export function RideScreen(): ReactElement {
   const { location, recorder } = useServices();

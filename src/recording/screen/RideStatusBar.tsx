@@ -14,7 +14,7 @@ import type { Tone } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { RecorderState } from '../recorder.types';
-import { useIsScreenVisible } from './useVisibleStore';
+import { useIsScreenVisible } from '../../shell/useVisibleStore';
 
 const STATUSES = {
   recording: { label: 'Recording', dotTone: 'danger' },

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 
 import { useServices } from '../../ServicesContext';
 import { useTheme } from '../../ui/theme';
-import { useVisibleStore } from './useVisibleStore';
+import { useVisibleStore } from '../../shell/useVisibleStore';
 
 const TICK_COUNT = 40;
 /** 40 km/h, just above the top speed of the fastest supported board. */

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { Cancel, Clock } from '../../device/clock';
 import { getDurationSec } from '../../rides/ride';
 import { useServices } from '../../ServicesContext';
-import { useIsScreenVisible } from './useVisibleStore';
+import { useIsScreenVisible } from '../../shell/useVisibleStore';
 
 /** Several ticks a second, so that timer drift never skips a displayed second. */
 const TICK_INTERVAL_MS = 250;

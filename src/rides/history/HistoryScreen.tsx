@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../ServicesContext';
+import { BottomFade } from '../../ui/BottomFade';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScreenHeader } from '../../ui/Screen';
 import { useTabBarInset } from '../../ui/TabBar';
@@ -64,6 +65,7 @@ function HistoryList({ snapshot }: { snapshot: HistorySnapshot }): ReactElement 
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: tabBarInset + SPACING.lg }}
       />
+      <BottomFade />
     </View>
   );
 }

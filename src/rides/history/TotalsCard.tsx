@@ -20,7 +20,11 @@ export function TotalsCard({ totals, weeklyDistancesM }: TotalsCardProps): React
   return (
     <Card style={styles.card}>
       <View style={styles.totals}>
-        <Statistic label="Rides" size={size} measurement={formatNumber(totals.rideCount)} />
+        <Statistic
+          label={totals.rideCount === 1 ? 'Ride' : 'Rides'}
+          size={size}
+          measurement={formatNumber(totals.rideCount)}
+        />
         <Statistic
           label="Distance"
           size={size}

@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import type { Cancel } from '../../device/clock';
-import type { ReadonlyStore } from '../../device/system';
-import { useServices } from '../../ServicesContext';
+import type { Cancel } from '../device/clock';
+import type { ReadonlyStore } from '../device/system';
+import { useServices } from '../ServicesContext';
 
 export function useIsScreenVisible(): boolean {
   const isForeground = useStore(useServices().lifecycle, (state) => state.isForeground);
