@@ -53,7 +53,7 @@ const PACK_HEALTH = 0.8;
 function simulateInterval(state: FakeBoardState, elapsedSec: number): FakeBoardState {
   if (!state.isPoweredOn) return state;
   const baseRangeM = getRatedBaseRangeM(state.pack, state.model === 'Rev' ? null : state.model);
-  const distanceM = state.speedMps * elapsedSec;
+  const distanceM = Math.abs(state.speedMps) * elapsedSec;
   const usedPct = (100 * distanceM) / getRangeM(baseRangeM * PACK_HEALTH, 100, state.mode);
   const chargedPct = state.isCharging ? elapsedSec * CHARGE_PCT_PER_SEC : 0;
   return {
@@ -71,7 +71,7 @@ export function createFakeBoard({ time }: { time: FakeTime }): FakeBoard {
   function update(changes: Partial<FakeBoardState>): void {
     const elapsedSec = (time.getNowMs() - updatedAtMs) / 1000;
     const state = { ...simulateInterval(store.getState(), elapsedSec), ...changes };
-    const isChanging = state.speedMps > 0 || (state.isCharging && state.batteryPct < 100);
+    const isChanging = state.speedMps !== 0 || (state.isCharging && state.batteryPct < 100);
     updatedAtMs = time.getNowMs();
     cancelUpdate?.();
     if (isChanging) cancelUpdate = time.startTimer(() => update({}), UPDATE_INTERVAL_MS);

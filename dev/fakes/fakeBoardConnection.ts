@@ -6,7 +6,7 @@ import { encodeBoardValues, type FakeBoardState } from './fakeBoardValues';
 import type { FakeTime } from './fakeTime';
 
 export interface GattOperation {
-  type: 'connect' | 'discover' | 'read' | 'write';
+  type: 'connect' | 'discover' | 'read' | 'write' | 'subscribe';
   timeMs: number;
   uuid?: string;
   value?: number[];
@@ -155,7 +155,11 @@ export function createFakeBoardConnection(options: Options): FakeBoardConnection
     },
 
     subscribeToValue(uuid, listener) {
-      subscriptions.push({ uuid, listener, lastValue: String(getValue(uuid)) });
+      if (conditions.shouldFail(logOperation({ type: 'subscribe', uuid }))) {
+        void Promise.resolve(new Uint8Array()).then(listener);
+      } else {
+        subscriptions.push({ uuid, listener, lastValue: String(getValue(uuid)) });
+      }
     },
   };
 }

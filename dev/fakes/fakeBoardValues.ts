@@ -21,6 +21,7 @@ export interface FakeBoardState {
   isPairing: boolean;
   mode: RideMode;
   lightsOn: boolean;
+  /** Negative in reverse. */
   speedMps: number;
   odometerKm: number;
   isPoweredOn: boolean;

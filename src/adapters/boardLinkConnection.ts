@@ -21,11 +21,21 @@ export function createGattConnection(
     return characteristic;
   }
 
+  function cancelConnection(): void {
+    // The library rejects when the board is already disconnected.
+    pendingDisconnection = Promise.allSettled([manager.cancelDeviceConnection(bleId)]);
+  }
+
   return {
     async open(timeoutMs) {
       await pendingDisconnection;
-      if (!isClosed) await manager.connectToDevice(bleId, { timeout: timeoutMs });
-      if (isClosed) throw new Error(`The connection to bleId ${bleId} was closed while opening`);
+      if (isClosed) throw new Error(`The connection to bleId ${bleId} was closed before opening`);
+      await manager.connectToDevice(bleId, { timeout: timeoutMs });
+      if (isClosed) {
+        // On Android the library starts connecting asynchronously, and misses an earlier cancellation.
+        cancelConnection();
+        throw new Error(`The connection to bleId ${bleId} was closed while opening`);
+      }
       subscriptions.push(manager.onDeviceDisconnected(bleId, onDisconnect));
     },
 
@@ -61,8 +71,7 @@ export function createGattConnection(
     close() {
       isClosed = true;
       subscriptions.forEach((subscription) => subscription.remove());
-      // The library rejects when the board is already disconnected.
-      pendingDisconnection = Promise.allSettled([manager.cancelDeviceConnection(bleId)]);
+      cancelConnection();
     },
   };
 }

@@ -1,5 +1,5 @@
-const LOW_BATTERY_PCT = 20;
-const CRITICAL_BATTERY_PCT = 10;
+export const LOW_BATTERY_PCT = 20;
+export const CRITICAL_BATTERY_PCT = 10;
 
 export function getBatteryTone(batteryPct: number): 'success' | 'warning' | 'danger' {
   if (batteryPct <= CRITICAL_BATTERY_PCT) return 'danger';

@@ -55,7 +55,6 @@ export function createBoardCommands({
       const session = connector.getSession();
       if (!session || getModeLock(state, mode)) return;
       if (mode === (state.pendingMode ?? state.mode)) return;
-      if (isTooFast()) return reportResult('moving');
 
       cancelModeCommand?.();
       clearFailure();

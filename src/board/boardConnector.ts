@@ -9,13 +9,18 @@ import { createGattClient, type GattClient } from './gattClient';
 /** `cancelled` means that `disconnect` or another `connect` replaced the attempt. */
 export type ConnectResult = 'connected' | 'cancelled' | PairingFailure;
 
+/** `notFound` means that no peripheral answered. */
+type AttemptResult = ConnectResult | 'notFound';
+
 type ReadingsListener = (changes: Partial<BoardReadings>) => void;
 
 /** Owns the one connection to a board, and restores it after a loss. */
 export interface BoardConnector {
   /** Replaces the current connection with a single attempt to reach `bleId`. */
   connect(bleId: string): Promise<ConnectResult>;
-  /** Ends the connection, the attempt or the reconnection period. */
+  /** Retries until `bleId` answers or 2 min pass. If retries are running, restarts their period. */
+  connectWithRetries(bleId: string): void;
+  /** Ends the connection, the attempt or the retries. */
   disconnect(): void;
   /** Null unless connected. */
   getSession(): BoardSession | null;
@@ -32,8 +37,8 @@ interface Dependencies {
 
 /** A board can take this long to advertise. */
 const CONNECT_TIMEOUT_MS = 15_000;
-const RECONNECT_INTERVAL_MS = 5_000;
-const RECONNECT_PERIOD_MS = 120_000;
+const RETRY_INTERVAL_MS = 5_000;
+const RETRY_PERIOD_MS = 120_000;
 
 export function createBoardConnector({
   boardLink,
@@ -45,6 +50,7 @@ export function createBoardConnector({
   let client: GattClient | null = null;
   let session: BoardSession | null = null;
   let cancelRetry: Cancel | null = null;
+  let retryDeadlineMs = 0;
 
   function resetConnection(connection: BoardConnection, isUnreachable = false): void {
     if (session) records.saveReadings();
@@ -62,17 +68,23 @@ export function createBoardConnector({
     listeners.forEach((listener) => listener(changes));
   }
 
-  async function attemptConnection(bleId: string, timeoutMs: number): Promise<ConnectResult> {
+  async function attemptConnection(bleId: string, timeoutMs: number): Promise<AttemptResult> {
     const attempt = createGattClient({ boardLink, clock, bleId, onLoss: () => handleLoss(bleId) });
     client = attempt;
+    let isFound = false;
     const started = await attempt
       .open(timeoutMs)
-      .then(() =>
-        startBoardSession(attempt, (changes) => client === attempt && publishReadings(changes)),
-      )
+      .then(() => {
+        isFound = true;
+        return startBoardSession(
+          attempt,
+          (changes) => client === attempt && publishReadings(changes),
+        );
+      })
       .catch(() => null);
 
     if (client !== attempt) return 'cancelled';
+    if (!isFound) return 'notFound';
     if (started === null || attempt.isClosed()) return 'connection';
     if (started === 'unsupported') return 'unsupported';
     const board = records.registerBoard(bleId, started);
@@ -86,18 +98,22 @@ export function createBoardConnector({
     // A loss before the session starts fails the attempt instead.
     if (!session) return;
     resetConnection('lost');
-    void reconnectUntil(bleId, clock.getNowMs() + RECONNECT_PERIOD_MS);
+    retryDeadlineMs = clock.getNowMs() + RETRY_PERIOD_MS;
+    void retryConnection(bleId);
   }
 
-  async function reconnectUntil(bleId: string, deadlineMs: number): Promise<void> {
+  async function retryConnection(bleId: string): Promise<void> {
     const startTimeMs = clock.getNowMs();
-    if (startTimeMs >= deadlineMs) return resetConnection('disconnected', true);
+    if (startTimeMs >= retryDeadlineMs) return resetConnection('disconnected', true);
 
-    const result = await attemptConnection(bleId, RECONNECT_INTERVAL_MS);
+    const isLost = store.getState().connection === 'lost';
+    const result = await attemptConnection(bleId, isLost ? RETRY_INTERVAL_MS : CONNECT_TIMEOUT_MS);
     if (result === 'connected' || result === 'cancelled') return;
+    // A board that answers and then refuses needs pairing again, and each retry could show a prompt.
+    if (result !== 'notFound' && !isLost) return resetConnection('disconnected', true);
     client?.close();
-    cancelRetry = clock.setDeadline(startTimeMs + RECONNECT_INTERVAL_MS, () => {
-      void reconnectUntil(bleId, deadlineMs);
+    cancelRetry = clock.setDeadline(startTimeMs + RETRY_INTERVAL_MS, () => {
+      void retryConnection(bleId);
     });
     // The native connection timeout drives the retries while JavaScript timers are suspended.
     clock.runOverdueDeadlines();
@@ -111,7 +127,14 @@ export function createBoardConnector({
       resetConnection('connecting');
       const result = await attemptConnection(bleId, CONNECT_TIMEOUT_MS);
       if (result !== 'connected' && result !== 'cancelled') resetConnection('disconnected', true);
-      return result;
+      return result === 'notFound' ? 'connection' : result;
+    },
+
+    connectWithRetries(bleId) {
+      retryDeadlineMs = clock.getNowMs() + RETRY_PERIOD_MS;
+      if (store.getState().connection !== 'disconnected') return;
+      resetConnection('connecting');
+      void retryConnection(bleId);
     },
 
     subscribeToReadings(listener) {

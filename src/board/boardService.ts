@@ -32,10 +32,10 @@ export function createBoardService(dependencies: Dependencies): BoardService {
   let isAutoConnectEnabled = true;
 
   function connectAutomatically(): void {
-    const { access, connection, board } = store.getState();
-    const isIdle = connection === 'disconnected' && scanner.scanStore.getState().status === 'idle';
-    if (isAutoConnectEnabled && isIdle && access === 'granted' && board) {
-      void connector.connect(board.bleId);
+    const { access, board } = store.getState();
+    const isScanIdle = scanner.scanStore.getState().status === 'idle';
+    if (isAutoConnectEnabled && isScanIdle && access === 'granted' && board) {
+      connector.connectWithRetries(board.bleId);
     }
   }
 
@@ -63,6 +63,7 @@ export function createBoardService(dependencies: Dependencies): BoardService {
     store,
     scanStore: scanner.scanStore,
     startScan: scanner.startScan,
+    connectAutomatically,
     getBoard: repository.getBoard,
     findBoardBySerial: repository.findBoardBySerial,
 

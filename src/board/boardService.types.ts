@@ -36,7 +36,7 @@ export interface BoardState extends BoardReadings {
   connection: BoardConnection;
   /** The paired board, with its last known values. */
   board: Board | null;
-  /** The last attempt, or the whole reconnection period, ended without a connection. */
+  /** The last attempt, or the whole retry period, ended without a connection. */
   isUnreachable: boolean;
   /** The requested values that await confirmation. */
   pendingMode: RideMode | null;
@@ -69,7 +69,10 @@ export interface BoardService {
   stopScan(): void;
   /** Connects to a scan result and stores it as the paired board. Resolves to true on success. */
   pairBoard(bleId: string): Promise<boolean>;
+  /** Looks for the paired board for 2 min. */
   connect(): void;
+  /** Like `connect`, unless the rider has chosen Disconnect. */
+  connectAutomatically(): void;
   /** Also suspends automatic reconnection until `connect` or the next launch. */
   disconnect(): void;
   setMode(mode: RideMode): void;

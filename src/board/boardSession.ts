@@ -49,8 +49,12 @@ function readWithBonding(client: GattClient, name: CharacteristicName): Promise<
   return readValue().catch(readValue).catch(readValue);
 }
 
+/** Tries twice, because an unknown battery serial replaces the learned range with the rated one. */
 function readOptionalValue(client: GattClient, name: CharacteristicName): Promise<Uint8Array> {
-  return client.readValue(name).catch(() => new Uint8Array());
+  const readValue = (): Promise<Uint8Array> => client.readValue(name);
+  return readValue()
+    .catch(readValue)
+    .catch(() => new Uint8Array());
 }
 
 async function readIdentity(client: GattClient, model: BoardModel | null): Promise<BoardIdentity> {
@@ -87,11 +91,19 @@ export async function startBoardSession(
     onReadings(changes);
   }
 
-  for (const name of Object.keys(READING_DECODERS) as ReadingName[]) {
-    // Subscribing before the read leaves no interval in which a change is missed.
-    client.subscribeToValue(name, (bytes) => reportValue(name, bytes));
-    reportValue(name, await readOptionalValue(client, name));
+  /** Subscribing before the read leaves no interval in which a change is missed. */
+  async function monitorReading(name: ReadingName): Promise<void> {
+    let hasNotified = false;
+    client.subscribeToValue(name, (bytes) => {
+      hasNotified = true;
+      reportValue(name, bytes);
+    });
+    const bytes = await readOptionalValue(client, name);
+    // A failed subscription reports unknown. The read would replace that with a value that goes stale.
+    if (!hasNotified) reportValue(name, bytes);
   }
+
+  for (const name of Object.keys(READING_DECODERS) as ReadingName[]) await monitorReading(name);
 
   return {
     identity,

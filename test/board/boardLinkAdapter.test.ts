@@ -145,6 +145,20 @@ describe('connection', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
+  test('disconnects a connection that opens after close', async () => {
+    let finishConnection;
+    manager.connectToDevice.mockReturnValue(new Promise((resolve) => (finishConnection = resolve)));
+    const connection = createBoardLink().createConnection('board', jest.fn());
+    connection.open(5_000).catch(() => {});
+    await flushPromises();
+    connection.close();
+    manager.cancelDeviceConnection.mockClear();
+    finishConnection();
+    await flushPromises();
+
+    expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('board');
+  });
+
   test('connects again only after the previous disconnection has finished', async () => {
     let finishDisconnection;
     manager.cancelDeviceConnection.mockReturnValue(

@@ -1,4 +1,5 @@
 import type { FakeBoardState } from '../../dev/fakes/fakeBoardValues';
+import { flushPromises } from '../../dev/fakes/fakeTime';
 import { pairBoard } from '../../dev/pairBoard';
 import { createTestApp, type TestApp } from '../support/createTestApp';
 
@@ -14,4 +15,9 @@ export function getBoardState({ services }: TestApp) {
 
 export function listOperations({ fakes }: TestApp, type: 'connect' | 'write') {
   return fakes.boardLink.operations.filter((operation) => operation.type === type);
+}
+
+export async function setMode({ services }: TestApp, mode) {
+  services.board.setMode(mode);
+  await flushPromises();
 }

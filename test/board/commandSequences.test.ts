@@ -31,7 +31,7 @@ function createStepArbitrary(name, argument, weight) {
 const latencyArbitrary = fc.constantFrom(0, 60, 60, 400, 1_500, 2_500, 8_000);
 
 const boardChanges = fc.oneof(
-  fc.record({ speedMps: fc.constantFrom(0, 0, 0.9, 1.1, 7) }),
+  fc.record({ speedMps: fc.constantFrom(0, 0, 0.9, 1.1, 7, -3) }),
   fc.record({ isIgnoringWrites: fc.boolean() }),
   fc.record({ isPoweredOn: fc.boolean() }),
 );
@@ -94,7 +94,9 @@ describe('after arbitrary taps, timeouts and disconnections', () => {
   });
 
   test('no mode was written above 1 m/s', () => {
-    expect(listWrites(MODE_UUID).filter(({ boardState }) => boardState.speedMps > 1)).toEqual([]);
+    const speedsMps = listWrites(MODE_UUID).map(({ boardState }) => Math.abs(boardState.speedMps));
+
+    expect(Math.max(...speedsMps)).toBeLessThanOrEqual(1);
   });
 
   test('each mode was one byte below the mode count', () => {

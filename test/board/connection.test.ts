@@ -1,6 +1,4 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
-import { pairBoard } from '../../dev/pairBoard';
-import { CHARACTERISTIC_UUIDS } from '../../src/board/protocol/uuids';
 import { createTestApp } from '../support/createTestApp';
 import { createPairedApp, getBoardState, listOperations } from './boardSupport';
 
@@ -45,93 +43,6 @@ describe('permission', () => {
   });
 });
 
-describe('readings', () => {
-  test('reads the state of the board on connection', async () => {
-    const app = await createPairedApp({
-      batteryPct: 64,
-      mode: 'Expert',
-      modeCount: 4,
-      lightsOn: true,
-    });
-
-    expect(getBoardState(app)).toMatchObject({
-      connection: 'connected',
-      batteryPct: 64,
-      mode: 'Expert',
-      modeCount: 4,
-      lightsOn: true,
-      isCharging: false,
-    });
-  });
-
-  test('follows notifications', async () => {
-    const app = await createPairedApp();
-    app.fakes.boardLink.board.update({ batteryPct: 50, mode: 'Pro', isCharging: true });
-
-    expect(getBoardState(app)).toMatchObject({ batteryPct: 50, mode: 'Pro', isCharging: true });
-  });
-
-  test('replaces an out-of-range notification with unknown', async () => {
-    const app = await createPairedApp();
-    app.fakes.boardLink.board.update({ rawValues: { batteryLevel: Uint8Array.of(255) } });
-
-    expect(getBoardState(app).batteryPct).toBeNull();
-  });
-
-  test('connects to a board that exposes no known characteristic', async () => {
-    const rawValues = Object.fromEntries(
-      Object.keys(CHARACTERISTIC_UUIDS).map((name) => [name, null]),
-    );
-    const app = await createPairedApp({ rawValues });
-
-    expect(getBoardState(app)).toMatchObject({
-      connection: 'connected',
-      batteryPct: null,
-      board: { model: null, serial: null, batteryType: 'Standard', odometerKm: null },
-    });
-  });
-
-  test('treats one failed read as an unknown value', async () => {
-    const app = await createTestApp();
-    app.fakes.boardLink.setConditions({
-      shouldFail: ({ uuid }) => uuid === CHARACTERISTIC_UUIDS.odometer,
-    });
-    await pairBoard(app);
-
-    expect(getBoardState(app)).toMatchObject({ batteryPct: 82, odometerKm: null });
-  });
-
-  test('retries the read that starts bonding', async () => {
-    const app = await createTestApp();
-    let readCount = 0;
-    app.fakes.boardLink.setConditions({
-      shouldFail: ({ type }) => type === 'read' && ++readCount <= 2,
-    });
-    await pairBoard(app);
-
-    expect(getBoardState(app).board.model).toBe('Stealth');
-  });
-
-  test('issues one GATT operation at a time', async () => {
-    const app = await createPairedApp();
-    const { operations } = app.fakes.boardLink;
-    operations.length = 0;
-    app.fakes.boardLink.setConditions({ latencyMs: 100 });
-    app.services.board.setMode('Pro');
-    app.services.board.setLights(true);
-    await app.fakes.time.advanceAsync(2_000);
-
-    const offsetsMs = operations.map(({ timeMs }) => timeMs - operations[0].timeMs);
-    expect(offsetsMs).toEqual([0, 100, 200, 300, 400]);
-  });
-
-  test('runs no timer while connected and idle', async () => {
-    const app = await createPairedApp();
-
-    expect(app.getTimerCount()).toBe(0);
-  });
-});
-
 describe('automatic connection', () => {
   test('connects at launch', async () => {
     const app = await createPairedApp();
@@ -141,12 +52,50 @@ describe('automatic connection', () => {
     expect(getBoardState(app).connection).toBe('connected');
   });
 
-  test('gives up after 15 s when the board is off at launch', async () => {
+  test('connects to a board that is switched on after the launch', async () => {
     const app = await createAppWithLostBoard();
     await app.relaunch();
-    await app.fakes.time.advanceAsync(15_000);
+    await app.fakes.time.advanceAsync(100_000);
+    app.fakes.boardLink.board.start();
+    await flushPromises();
+
+    expect(getBoardState(app).connection).toBe('connected');
+  });
+
+  test('gives up after 2 min when the board stays off', async () => {
+    const app = await createAppWithLostBoard();
+    await app.relaunch();
+    await app.fakes.time.advanceAsync(120_000);
 
     expect(getBoardState(app)).toMatchObject({ connection: 'disconnected', isUnreachable: true });
+  });
+
+  test('runs no timer after giving up', async () => {
+    const app = await createAppWithLostBoard();
+    await app.relaunch();
+    await app.fakes.time.advanceAsync(120_000);
+
+    expect(app.getTimerCount()).toBe(0);
+  });
+
+  test('gives up at once on a board that refuses reads, so no pairing prompt repeats', async () => {
+    const app = await createPairedApp();
+    app.fakes.boardLink.setConditions({ shouldFail: ({ type }) => type === 'read' });
+    await app.relaunch();
+    await flushPromises();
+
+    expect(getBoardState(app)).toMatchObject({ connection: 'disconnected', isUnreachable: true });
+  });
+
+  test('restarts the 2 min on return to the foreground', async () => {
+    const app = await createAppWithLostBoard();
+    await app.fakes.time.advanceAsync(110_000);
+    await returnToForeground(app);
+    await app.fakes.time.advanceAsync(110_000);
+    app.fakes.boardLink.board.start();
+    await flushPromises();
+
+    expect(getBoardState(app).connection).toBe('connected');
   });
 
   test('connects on return to the foreground', async () => {

@@ -64,9 +64,10 @@ export function decodeOdometerM(bytes: Uint8Array, model: BoardModel | null): nu
   return Math.round(count * METRES_PER_ODOMETER_COUNT[model]);
 }
 
+/** The magnitude, so that a board rolling in reverse counts as moving. */
 export function decodeSpeedMps(bytes: Uint8Array): number | null {
   const count = readInt16(bytes);
-  return count === null ? null : Math.max(0, count) * MPS_PER_SPEED_COUNT;
+  return count === null ? null : Math.abs(count) * MPS_PER_SPEED_COUNT;
 }
 
 export function decodeLightsOn(bytes: Uint8Array): boolean | null {
