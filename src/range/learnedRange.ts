@@ -16,18 +16,29 @@ const MIN_DISTANCE_M = 300;
 const MAX_SAMPLE_COUNT = 20;
 /** Each sample weighs this much of the next newer one. */
 const RECENCY_DECAY = 0.85;
-/** Beyond this multiple of the pack's rating, the board was carried or rolled downhill. */
+/** Beyond these multiples of the rating and of the median, the board was carried or went downhill. */
 const MAX_RATING_MULTIPLE = 2;
+const MAX_MEDIAN_MULTIPLE = 1.5;
 
-/** Total distance over total battery use, so a long ride counts for more than a short one. */
+function getSampleRangeM({ normalizedDistanceM, batteryUsedPct }: RangeSample): number {
+  return (normalizedDistanceM / batteryUsedPct) * 100;
+}
+
+/**
+ * Total distance over total battery use, so a long ride counts for more than a short one. High
+ * outliers are left out, and low ones stay, because only an overestimate strands the rider.
+ */
 export function getFullChargeRangeM(samples: RangeSample[], recencyDecay = 1): number {
-  let distanceM = 0;
-  let batteryUsedPct = 0;
-  samples.forEach((sample, index) => {
-    distanceM += sample.normalizedDistanceM * recencyDecay ** index;
-    batteryUsedPct += sample.batteryUsedPct * recencyDecay ** index;
-  });
-  return (distanceM / batteryUsedPct) * 100;
+  const sortedRangesM = samples.map(getSampleRangeM).sort((first, second) => first - second);
+  const medianRangeM = sortedRangesM[Math.floor((samples.length - 1) / 2)];
+  const total = { normalizedDistanceM: 0, batteryUsedPct: 0 };
+  samples
+    .filter((sample) => getSampleRangeM(sample) <= MAX_MEDIAN_MULTIPLE * medianRangeM)
+    .forEach((sample, index) => {
+      total.normalizedDistanceM += sample.normalizedDistanceM * recencyDecay ** index;
+      total.batteryUsedPct += sample.batteryUsedPct * recencyDecay ** index;
+    });
+  return getSampleRangeM(total);
 }
 
 /** Returns null for a ride that is too short to measure or implausible. */
@@ -43,7 +54,7 @@ export function createRangeSample(
   const maxRangeM = MAX_RATING_MULTIPLE * getRatedBaseRangeM(batteryType, null);
   const isMeasurable =
     sample.batteryUsedPct >= MIN_BATTERY_USED_PCT && sample.normalizedDistanceM >= MIN_DISTANCE_M;
-  return isMeasurable && getFullChargeRangeM([sample]) <= maxRangeM ? sample : null;
+  return isMeasurable && getSampleRangeM(sample) <= maxRangeM ? sample : null;
 }
 
 /** `samples` are newest first. */

@@ -11,7 +11,9 @@ const LOW_MARGIN_RATIO = 1.2;
 const RECOVERED_MARGIN_RATIO = 1.6;
 const RECOVERED_RESERVE_M = 1000;
 /** Closer than this, the rider can walk. */
-const MIN_RETURN_DISTANCE_M = 300;
+const WALKING_DISTANCE_M = 300;
+/** A warning stands until this distance, so that riding along the other limit cannot repeat it. */
+const ARRIVAL_DISTANCE_M = 100;
 
 export interface ReturnTrip {
   returnDistanceM: number;
@@ -55,7 +57,8 @@ export function getReturnWarning(trip: ReturnTrip, isAlreadyLow: boolean): Retur
     ? returnDistanceM * RECOVERED_MARGIN_RATIO + RECOVERED_RESERVE_M
     : returnDistanceM * LOW_MARGIN_RATIO;
   const isLow = getRangeM(trip.baseRangeM, trip.batteryPct, trip.mode) < requiredRangeM;
-  if (!isLow || returnDistanceM < MIN_RETURN_DISTANCE_M) return null;
+  const isNearStart = returnDistanceM < (isAlreadyLow ? ARRIVAL_DISTANCE_M : WALKING_DISTANCE_M);
+  if (!isLow || isNearStart) return null;
   return { returnDistanceM, advisedMode: getAdvisedMode(trip) };
 }
 

@@ -78,7 +78,7 @@ test('ignores rides on another pack', async () => {
 
 test.each([
   ['with a battery serial', {}],
-  ['without a battery serial', { batterySerial: null }],
+  ['without a battery serial', { rawValues: { batterySerial: null } }],
 ])('keeps what it learned about a pack %s when the board is forgotten', async (_, boardState) => {
   const app = await createAppWithBoard(boardState);
   insertMeasuredRides(app);

@@ -1,0 +1,9 @@
+import { updateBoard } from '../support/rideWithBoard';
+
+export async function reportBatteryLevels(app, levelsPct) {
+  for (const batteryPct of levelsPct) await updateBoard(app, { batteryPct });
+}
+
+export function getTitles({ fakes }) {
+  return fakes.notifier.shownAlerts.map(({ title }) => title);
+}
