@@ -9,13 +9,12 @@ export function createLockScreenDisplay(): LockScreenDisplay {
 
   return {
     async showContent({ status, summary }) {
-      // The first content follows a tap or a launch, so the app is visible and can prompt.
-      if (!hasRequestedPermission) {
-        hasRequestedPermission = true;
-        // Not awaited: Android can drop the result when alerts request the permission too.
-        Location.requestNotificationPermissions().catch(console.warn);
-      }
+      // This waits for the session to start, which it cannot do while a prompt pauses the activity.
       await updateSessionNotification({ title: status, body: summary });
+      if (hasRequestedPermission) return;
+      hasRequestedPermission = true;
+      // Not awaited: Android can drop the result when alerts request the permission too.
+      Location.requestNotificationPermissions().catch(console.warn);
     },
 
     hideContent: async () => {},

@@ -43,3 +43,12 @@ test('requests the notification permission once', async () => {
 
   expect(Location.requestNotificationPermissions).toHaveBeenCalledTimes(1);
 });
+
+test('requests the notification permission only after the session has started', async () => {
+  void startSession();
+  await createLockScreenDisplay().showContent(content);
+
+  const [startOrder] = Location.ensureBackgroundSessionStarted.mock.invocationCallOrder;
+  const [requestOrder] = Location.requestNotificationPermissions.mock.invocationCallOrder;
+  expect(requestOrder).toBeGreaterThan(startOrder);
+});
