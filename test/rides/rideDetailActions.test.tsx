@@ -70,6 +70,15 @@ describe('export', () => {
     ]);
   });
 
+  test('keeps its sheet open after sharing', async () => {
+    await renderRide();
+
+    await pressButton('Export');
+    await pressButton('Export GPX');
+
+    expect(screen.getByRole('heading', { name: 'Export ride' })).toBeOnTheScreen();
+  });
+
   test('reports a failure', async () => {
     const { fakes } = await renderRide();
     fakes.fileSystem.setIsFailing(true);

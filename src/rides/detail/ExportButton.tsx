@@ -21,13 +21,14 @@ function ExportSheet(props: ExportProps & { onClose: () => void }): ReactElement
   const { transfer } = useServices();
   const [status, setStatus] = useState<'idle' | 'exporting' | 'failed'>('idle');
 
-  // iOS presents the share sheet from this modal, so it stays open until sharing has finished.
+  // The rider closes this sheet. On iOS the export can resolve while the share sheet still covers
+  // it, and unmounting then would leave an empty modal that blocks every touch.
   async function exportRide(format: 'json' | 'gpx'): Promise<void> {
     if (status === 'exporting') return;
     setStatus('exporting');
     try {
       await transfer.exportRide(rideId, format);
-      onClose();
+      setStatus('idle');
     } catch {
       setStatus('failed');
     }
