@@ -99,6 +99,11 @@ export async function startServices(device: Device): Promise<Services> {
   const transfer = createTransferService(core);
   const eraser = createDataEraser({ ...core, watchSync, transfer });
 
+  // A ride that starts in the rider's pocket needs the board for its battery alerts.
+  recorder.store.subscribe(({ phase }, previous) => {
+    if (phase === 'recording' && previous.phase !== 'recording') board.connectAutomatically();
+  });
+
   await location.start();
   for (const service of [board, recorder, alerts, health, liveActivity, watchSync, transfer]) {
     void service.start();

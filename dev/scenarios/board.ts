@@ -66,6 +66,7 @@ const boardScreenScenarios: Scenario[] = [
   }),
   createPairedScenario('board-connected', { ...MODEL_PRESETS.Plus, modeCount: 5, lightsOn: true }),
   { ...createPairedScenario('board-controls', { modeCount: 4 }), scrollTo: 'Ride mode' },
+  { ...createModelScenario('board-underside', 'V2'), presses: ['Show the underside of the board'] },
   createModelScenario('board-model-v2', 'V2'),
   createModelScenario('board-model-v2-dual-plus', 'V2DualPlus'),
   createModelScenario('board-model-plus', 'Plus'),

@@ -40,8 +40,8 @@ async function recordRide(context: DevContext, durationSec = RIDE_DURATION_SEC):
   await advanceSeconds(context, durationSec);
 }
 
-async function recordRideWithBoard(context: DevContext, batteryPct = 74): Promise<void> {
-  await pairBoard(context, { batteryPct, mode: 'Pro' });
+async function recordRideWithBoard(context: DevContext): Promise<void> {
+  await pairBoard(context, { batteryPct: 74, mode: 'Pro' });
   await recordRide(context);
 }
 
@@ -108,10 +108,6 @@ const screenScenarios = [
     await recordRideWithBoard(context);
     context.fakes.boardLink.board.stop();
     await advanceSeconds(context, 3);
-  }),
-  createScenario('ride-return-range', async (context) => {
-    context.services.settings.updateSettings({ roundTrip: true });
-    await recordRideWithBoard(context, 22);
   }),
   createScenario('ride-offline-grid', async (context) => {
     await recordRide(context, 0);

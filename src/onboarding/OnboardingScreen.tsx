@@ -38,6 +38,7 @@ export function OnboardingScreen(): ReactElement {
   const stepIndex = requestedIndex in steps ? requestedIndex : 0;
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
+  const hasNotice = step.outcome !== null || hasContinued;
 
   function openNextStep(): void {
     setHasContinued(true);
@@ -62,8 +63,8 @@ export function OnboardingScreen(): ReactElement {
         <StepIndicator stepIndex={stepIndex} stepCount={steps.length} />
       </View>
       <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
-        <PermissionCard step={step} />
-        {(step.outcome || hasContinued) && (
+        <PermissionCard step={step} hasNotice={hasNotice} />
+        {hasNotice && (
           <View onLayout={() => scrollView.current?.scrollToEnd({ animated: false })}>
             <OutcomeNotice step={step} />
           </View>

@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../ui/Card';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
-import { useIsLargeText, useTheme } from '../ui/theme';
+import { useIsLargeText, useIsShortScreen, useTheme } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import type { PermissionStep } from './permissionStep';
 
-const COMPACT_WINDOW_HEIGHT = 700;
+interface PermissionCardProps {
+  step: PermissionStep;
+  /** A notice below the card takes the room of its message on a small screen. */
+  hasNotice: boolean;
+}
 
-export function PermissionCard({ step }: { step: PermissionStep }): ReactElement {
+export function PermissionCard({ step, hasNotice }: PermissionCardProps): ReactElement {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isCompact = isLargeText || height < COMPACT_WINDOW_HEIGHT;
-  const hasRoomForMessage = !isCompact || step.outcome === null;
+  const isCompact = useIsShortScreen() || isLargeText;
+  const hasRoomForMessage = !isCompact || !hasNotice;
   return (
     <Card style={[styles.card, !isCompact && styles.spaciousCard]}>
       <View style={styles.illustration}>

@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   text: { flexShrink: 1 },
-  value: { maxWidth: '62%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '62%', textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatPercent } from '../../format/measurements';
@@ -10,13 +10,11 @@ import { useServices } from '../../ServicesContext';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Statistic } from '../../ui/Statistic';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { useIsNarrowScreen, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { getBatteryTone } from '../batteryTone';
 import { useBatteryDisplay } from './useBatteryDisplay';
 import { useBoardState } from './useBoardState';
-
-const MIN_WIDTH_FOR_LARGE_VALUES = 360;
 
 function ChargeStatus({ batteryPct }: { batteryPct: number }): ReactElement | null {
   const { colors } = useTheme();
@@ -38,7 +36,7 @@ function ChargeStatus({ batteryPct }: { batteryPct: number }): ReactElement | nu
 export function BatterySummary(): ReactElement {
   const estimate = useStore(useServices().range.store, (state) => state.estimate);
   const { isConnected, batteryPct, mode, formatModeRange } = useBatteryDisplay();
-  const size = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_VALUES ? 56 : 72;
+  const size = useIsNarrowScreen() ? 56 : 72;
   const tone = isConnected ? 'text' : 'textSecondary';
   return (
     <View style={styles.summary}>

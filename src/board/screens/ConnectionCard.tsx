@@ -86,7 +86,7 @@ export function ConnectionCard(): ReactElement | null {
     );
   }
   if (connection === 'connecting') {
-    const message = 'Make sure that it is switched on.';
+    const message = 'Switch it on. Camber looks for 2 minutes.';
     return <StatusCard title="Looking for your board" message={message} accessory={spinner} />;
   }
   if (connection === 'lost') {

@@ -10,6 +10,7 @@ import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Statistic } from '../../ui/Statistic';
+import { useIsNarrowScreen } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { getBoardName } from '../boardLabels';
 import { BoardActions } from './BoardActions';
@@ -32,6 +33,7 @@ function ConnectionButton(): ReactElement | null {
 }
 
 export function DiagnosticsScreen(): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const board = useBoardState((state) => state.board);
   const units = useSetting('units');
 
@@ -56,7 +58,7 @@ export function DiagnosticsScreen(): ReactElement {
           <Statistic
             label="Total mileage"
             measurement={formatOdometer(board.odometerKm, units)}
-            size={56}
+            size={isNarrow ? 36 : 56}
           />
           <ConnectionButton />
         </View>

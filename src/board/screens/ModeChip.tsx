@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { RideMode } from '../../db/enums';
 import { useServices } from '../../ServicesContext';
 import { Text } from '../../ui/Text';
-import { useIsLargeText, useTheme } from '../../ui/theme';
+import { useIsLargeText, useIsNarrowScreen, useTheme } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getModeLock } from '../controlRules';
@@ -17,14 +17,11 @@ interface ModeChipProps {
   isSelected: boolean;
 }
 
-/** Below this width, "Beginner" does not fit a fifth of the row at the usual size. */
-const MIN_WIDTH_FOR_FULL_SIZE = 360;
-
 export function ModeChip({ mode, rangeText, isSelected }: ModeChipProps): ReactElement {
   const { board } = useServices();
   const { colors } = useTheme();
   const isStacked = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE;
+  const isNarrow = useIsNarrowScreen();
   const lock = useBoardState((state) => getModeLock(state, mode));
   const isPending = useBoardState((state) => state.pendingMode === mode);
   const isOnAccent = isSelected && !lock;
@@ -85,7 +82,8 @@ const styles = StyleSheet.create({
     height: 56,
     paddingHorizontal: SPACING.md,
   },
-  narrowName: { fontSize: 12.5 },
+  // "Beginner" must fit a fifth of the row.
+  narrowName: { fontSize: 12, letterSpacing: -0.2 },
   rowDetail: { height: 16, justifyContent: 'center' },
   spinner: { transform: [{ scale: 0.7 }] },
 });

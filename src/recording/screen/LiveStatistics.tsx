@@ -13,10 +13,10 @@ import { formatDuration } from '../../format/time';
 import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
 import { Statistic, Value } from '../../ui/Statistic';
+import { useIsShortScreen } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { BatteryTile } from './BatteryTile';
 import { SpeedGauge } from './SpeedGauge';
-import { useIsShortScreen } from './useIsShortScreen';
 import { useLiveDurationSec } from './useLiveDurationSec';
 import { useVisibleStore } from '../../shell/useVisibleStore';
 

@@ -40,7 +40,7 @@ export function RideBackdrop(props: RideBackdropProps): ReactElement {
   const freeHeight = Math.max(0, windowHeight - props.padding.top - props.padding.bottom);
   return (
     <View style={[styles.placeholder, props.padding]}>
-      <Illustration name="map" height={Math.min(MAX_ILLUSTRATION_HEIGHT, freeHeight)} />
+      <Illustration name="map" height={Math.min(MAX_ILLUSTRATION_HEIGHT, freeHeight * 0.75)} />
     </View>
   );
 }

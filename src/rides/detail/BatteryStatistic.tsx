@@ -12,10 +12,15 @@ interface BatteryStatisticProps {
   batteryUse: BatteryUse;
   /** The width of a cell in the statistics grid. */
   cellWidth: DimensionValue;
+  size: 24 | 30;
 }
 
 /** The battery used, beside a bar of what remained and what the ride took. */
-export function BatteryStatistic({ batteryUse, cellWidth }: BatteryStatisticProps): ReactElement {
+export function BatteryStatistic({
+  batteryUse,
+  cellWidth,
+  size,
+}: BatteryStatisticProps): ReactElement {
   const { colors } = useTheme();
   const { startPct, endPct, usedPct } = batteryUse;
   const [start, end] = [startPct, endPct].map(formatPercent).map(joinMeasurement);
@@ -24,6 +29,7 @@ export function BatteryStatistic({ batteryUse, cellWidth }: BatteryStatisticProp
       <Statistic
         label="Battery used"
         measurement={formatPercent(usedPct)}
+        size={size}
         style={{ width: cellWidth }}
       />
       <View style={styles.levels}>

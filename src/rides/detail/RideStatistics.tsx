@@ -5,6 +5,7 @@ import { formatElevation, formatEnergy, formatSpeed } from '../../format/measure
 import { formatDuration } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Statistic } from '../../ui/Statistic';
+import { useIsNarrowScreen } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { Ride } from '../ride';
 import { BatteryStatistic } from './BatteryStatistic';
@@ -25,6 +26,7 @@ export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): Reac
   const units = useSetting('units');
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = getCellWidth(width / fontScale);
+  const size = useIsNarrowScreen() ? 24 : 30;
   // An imported ride can have a gain without the altitudes that it came from.
   const elevGainM = hasAltitude || ride.elevGainM > 0 ? ride.elevGainM : null;
   const batteryUse = getBatteryUse(ride);
@@ -41,9 +43,9 @@ export function RideStatistics({ ride, hasAltitude }: RideStatisticsProps): Reac
   return (
     <View style={styles.grid}>
       {statistics.map((statistic) => (
-        <Statistic key={statistic.label} {...statistic} style={{ width: cellWidth }} />
+        <Statistic key={statistic.label} {...statistic} size={size} style={{ width: cellWidth }} />
       ))}
-      {batteryUse && <BatteryStatistic batteryUse={batteryUse} cellWidth={cellWidth} />}
+      {batteryUse && <BatteryStatistic batteryUse={batteryUse} cellWidth={cellWidth} size={size} />}
     </View>
   );
 }

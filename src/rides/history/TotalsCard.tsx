@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDistance, formatNumber } from '../../format/measurements';
 import { getDurationParts } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Card } from '../../ui/Card';
 import { Statistic } from '../../ui/Statistic';
+import { useIsNarrowScreen } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { HistorySnapshot } from './rideHistory';
 import { WeeklyBars } from './WeeklyBars';
 
 type TotalsCardProps = Pick<HistorySnapshot, 'totals' | 'weeklyDistancesM'>;
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function TotalsCard({ totals, weeklyDistancesM }: TotalsCardProps): ReactElement {
   const units = useSetting('units');
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 30 : 36;
+  const size = useIsNarrowScreen() ? 30 : 36;
   return (
     <Card style={styles.card}>
       <View style={styles.totals}>

@@ -8,9 +8,8 @@ import type { Ride } from '../../../rides/ride';
 import { useServices } from '../../../ServicesContext';
 import { useSetting } from '../../../settings/useSetting';
 import { Statistic } from '../../../ui/Statistic';
-import { useIsLargeText } from '../../../ui/theme';
+import { useIsLargeText, useIsShortScreen } from '../../../ui/theme';
 import { RADII, SPACING } from '../../../ui/tokens';
-import { useIsShortScreen } from '../useIsShortScreen';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -29,6 +28,7 @@ export function SummaryFigures({ ride }: { ride: Ride }): ReactElement {
   const units = useSetting('units');
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
+  const lastAlignment = isLargeText ? 'left' : 'right';
   const size = isShortScreen ? 36 : 56;
   return (
     <>
@@ -43,7 +43,7 @@ export function SummaryFigures({ ride }: { ride: Ride }): ReactElement {
           label="Duration"
           measurement={formatDuration(ride.durationSec)}
           size={size}
-          align="right"
+          align={lastAlignment}
         />
       </View>
       <View style={styles.row}>
@@ -52,7 +52,7 @@ export function SummaryFigures({ ride }: { ride: Ride }): ReactElement {
         <Statistic
           label="Elevation gain"
           measurement={formatElevation(ride.elevGainM, units)}
-          align="right"
+          align={lastAlignment}
         />
       </View>
     </>
