@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useHaptics } from './haptics';
 import { IconButton } from './IconButton';
@@ -31,8 +31,10 @@ export function Stepper({
   const haptics = useHaptics();
 
   function changeValue(difference: number): void {
+    const newValue = Math.min(max, Math.max(min, value + difference));
     haptics.playHaptic('selection');
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(`${newValue} ${unit}`);
   }
 
   return (
@@ -44,7 +46,7 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Text variant="bodyStrong" aria-live="polite" style={styles.value}>
+      <Text variant="bodyStrong" style={styles.value}>
         {value} {unit}
       </Text>
       <IconButton

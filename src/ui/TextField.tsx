@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text, useFontScale } from './Text';
 import { useTheme } from './theme';
 import { FONTS, RADII, SPACING } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -16,6 +17,7 @@ export function TextField({ label, error, ...input }: TextFieldProps): ReactElem
   const { scheme, colors } = useTheme();
   const fontSize = 17 * useFontScale(2);
   const isAtLimit = input.value.length === input.maxLength;
+  useAnnouncement(error ?? null);
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
