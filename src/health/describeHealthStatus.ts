@@ -1,6 +1,7 @@
 import type { Ride } from '../rides/ride';
 import type { HealthAccess } from './healthService';
 import { listPartNames } from './listPartNames';
+import { isTooLongForWorkout, MAX_WORKOUT_HOURS } from './workout';
 
 interface HealthStatusDescription {
   kind: 'synced' | 'pending' | 'warning' | 'off';
@@ -17,7 +18,7 @@ interface HealthContext {
   isLoggingOn: boolean;
 }
 
-type RideHealth = Pick<Ride, 'healthStatus' | 'healthOmissions'>;
+type RideHealth = Pick<Ride, 'healthStatus' | 'healthOmissions' | 'startedAtMs' | 'endedAtMs'>;
 
 function describeSyncedRide(ride: RideHealth, context: HealthContext): HealthStatusDescription {
   const title = `Saved to ${context.storeName}`;
@@ -47,6 +48,10 @@ export function describeHealthStatus(
     return { kind: 'off', title, message: `${storeName} isn't available on this phone.` };
   }
   if (!isLoggingOn) return { kind: 'off', title, message: 'Health logging is off in Settings.' };
+  if (isTooLongForWorkout(ride)) {
+    const message = `A workout can't span more than ${MAX_WORKOUT_HOURS} hours, pauses included.`;
+    return { kind: 'off', title, message };
+  }
 
   switch (ride.healthStatus) {
     case 'off':

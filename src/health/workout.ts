@@ -24,6 +24,16 @@ export interface Workout {
   route: TrackPoint[] | null;
 }
 
+export const MAX_WORKOUT_HOURS = 24;
+
+/**
+ * A workout includes the ride's pauses, which have no limit. HealthKit terminates the app on a
+ * sample above its `maximumAllowedDuration`, and the pending write would do so at every launch.
+ */
+export function isTooLongForWorkout(ride: Pick<Ride, 'startedAtMs' | 'endedAtMs'>): boolean {
+  return ride.endedAtMs - ride.startedAtMs > MAX_WORKOUT_HOURS * 3_600_000;
+}
+
 export function buildWorkout(
   ride: Ride,
   points: TrackPoint[],

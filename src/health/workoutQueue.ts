@@ -6,7 +6,7 @@ import { rides as ridesTable } from '../db/schema/rides';
 import type { Clock } from '../device/clock';
 import type { RideChanges, RideRepository } from '../rides/rideRepository';
 import type { HealthPermissions, HealthSink } from './healthSink';
-import { buildWorkout } from './workout';
+import { buildWorkout, isTooLongForWorkout } from './workout';
 
 interface WorkoutQueue {
   /** Settles every `pending` ride, one at a time. Never rejects. */
@@ -49,6 +49,7 @@ export function createWorkoutQueue(dependencies: Dependencies): WorkoutQueue {
     // Read after the last await, because the rider can delete or switch off meanwhile.
     const ride = rides.getRide(rideId);
     if (!ride || !isLoggingOn()) return { healthStatus: ride?.healthWorkoutId ? 'synced' : 'off' };
+    if (isTooLongForWorkout(ride)) return FAILED_FIELDS;
     if (!canWriteWorkouts) return { healthStatus: 'denied' };
     if (isLocked) return null;
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestApp, type TestApp } from '../support/createTestApp';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { createLoggingApp, returnToForeground, saveRide } from './healthSupport';
+import { createLoggingApp, FIVE_DAY_RIDE, returnToForeground, saveRide } from './healthSupport';
 
 async function pressControl(app: TestApp, role: 'button' | 'switch', name: string) {
   await fireEvent.press(screen.getByRole(role, { name }));
@@ -55,6 +55,15 @@ describe('Ride Detail', () => {
     await pressControl(app, 'button', 'Open Health');
 
     expect(app.fakes.healthSink.getSettingsOpenCount()).toBe(1);
+  });
+
+  test('says that a ride is too long for a workout, and offers no retry', async () => {
+    const app = await createLoggingApp();
+    await saveRide(app, FIVE_DAY_RIDE);
+    await renderApp(app, '/rides/ride-1');
+
+    expect(screen.getByText(/can't span more than 24 hours/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
   test('says that logging is off', async () => {

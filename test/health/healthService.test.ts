@@ -3,6 +3,7 @@ import { buildRide, buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 import {
   createLoggingApp,
+  FIVE_DAY_RIDE,
   getRide,
   retryWorkout,
   returnToForeground,
@@ -50,6 +51,14 @@ describe('saving a ride', () => {
 
     expect(app.fakes.healthSink.getRequestCount()).toBe(0);
   });
+});
+
+test('a ride that spans more than 24 hours never reaches the health store', async () => {
+  const app = await createLoggingApp();
+  await saveRide(app, FIVE_DAY_RIDE);
+
+  expect(app.fakes.healthSink.getWriteCount()).toBe(0);
+  expect(getRide(app).healthStatus).toBe('failed');
 });
 
 describe('with logging off', () => {

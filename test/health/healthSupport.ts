@@ -41,6 +41,9 @@ export const START_TIME = '2027-06-15T08:00:00.000Z';
 export const END_TIME = '2027-06-15T08:16:40.000Z';
 export const WRITTEN_AT_MS = Date.parse('2027-06-15T09:00:00Z');
 
+/** A ride that was left paused and resumed days later. */
+export const FIVE_DAY_RIDE = { endedAtMs: Date.parse('2027-06-20T08:00:00Z') };
+
 export const POINTS: TrackPoint[] = [
   { timeMs: Date.parse(START_TIME), lat: 47.26, lon: 11.39, altM: 620, speedMps: 4, accuracyM: 5 },
   { timeMs: Date.parse(END_TIME), lat: 47.3, lon: 11.4, altM: 650, speedMps: 9, accuracyM: 8 },
