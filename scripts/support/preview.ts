@@ -5,7 +5,7 @@ import { chromium, type BrowserContextOptions, type Page } from 'playwright-core
 import { startDevServer } from './devServer';
 import { startTileServer } from './tileServer';
 
-export interface PreviewOptions {
+interface PreviewOptions {
   /** A running `npm run dev`. Without it, one is started. */
   previewUrl?: string;
   tileDirectory?: string;
