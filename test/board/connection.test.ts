@@ -107,6 +107,17 @@ describe('automatic connection', () => {
     expect(getBoardState(app).connection).toBe('connected');
   });
 
+  test('connects when a ride starts', async () => {
+    const app = await createAppWithLostBoard();
+    await app.services.location.requestAccess();
+    await app.fakes.time.advanceAsync(120_000);
+    app.fakes.boardLink.board.start();
+    app.services.recorder.startRide();
+    await flushPromises();
+
+    expect(getBoardState(app).connection).toBe('connected');
+  });
+
   test('stays disconnected after Disconnect', async () => {
     const app = await createPairedApp();
     app.services.board.disconnect();
