@@ -1,8 +1,9 @@
 import { and, asc, desc, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 
-import type { Database } from '../db/database';
+import { configureDatabase, type Database } from '../db/database';
 import type { RideState } from '../db/enums';
+import { firedAlerts } from '../db/schema/firedAlerts';
 import { rides, trackPoints } from '../db/schema/rides';
 import type { ReadonlyStore } from '../device/system';
 import type { Ride, TrackPoint } from './ride';
@@ -25,6 +26,7 @@ export interface RideRepository {
   /** Stores the final fields of a ride and deletes its points after `endedAtMs`. */
   finishRide(rideId: string, changes: RideChanges & { endedAtMs: number }): void;
   deleteRide(rideId: string): void;
+  /** The deleted rows stay readable in the database file until the caller runs `VACUUM`. */
   deleteAllRides(): void;
 }
 
@@ -65,19 +67,25 @@ export function createRideRepository({ database }: { database: Database }): Ride
       point.speedMps,
       point.accuracyM,
     ]);
+    // As bytes, it is copied into SQLite without a conversion for each character.
+    const rowsJson = new TextEncoder().encode(JSON.stringify(rows));
     database.run(sql`
       INSERT INTO ${trackPoints} (ride_row_key, time_ms, lat, lon, alt_m, speed_mps, accuracy_m)
       SELECT ${getRowKey(rideId)}, value->>0, value->>1, value->>2, value->>3, value->>4, value->>5
-      FROM json_each(${JSON.stringify(rows)})`);
+      FROM json_each(CAST(${rowsJson} AS TEXT))`);
   }
 
   function writeChanges(rideId: string, changes: RideChanges): void {
     database.update(rides).set(changes).where(eq(rides.id, rideId)).run();
   }
 
+  function publishRevision(): void {
+    store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
   function commitAndPublish(write: () => void): void {
     database.transaction(write);
-    store.setState(({ revision }) => ({ revision: revision + 1 }));
+    publishRevision();
   }
 
   return {
@@ -130,10 +138,18 @@ export function createRideRepository({ database }: { database: Database }): Ride
     deleteRide: (rideId) =>
       commitAndPublish(() => database.delete(rides).where(eq(rides.id, rideId)).run()),
 
-    deleteAllRides: () =>
-      commitAndPublish(() => {
-        database.delete(trackPoints).run();
-        database.delete(rides).run();
-      }),
+    deleteAllRides() {
+      // With these off, SQLite frees whole pages instead of deleting and overwriting each row.
+      database.all(sql`PRAGMA foreign_keys = OFF`);
+      database.all(sql`PRAGMA secure_delete = OFF`);
+      try {
+        database.transaction(() => {
+          for (const table of [trackPoints, firedAlerts, rides]) database.delete(table).run();
+        });
+      } finally {
+        configureDatabase(database);
+      }
+      publishRevision();
+    },
   };
 }

@@ -31,7 +31,7 @@ function TransferActions(): ReactElement {
       <ListRow
         icon={Download}
         title="Import rides"
-        description="From a JSON file exported by Camber"
+        description="From a file exported by Camber"
         onPress={() => void transfer.importRides()}
       />
     </>

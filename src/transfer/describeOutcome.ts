@@ -1,10 +1,9 @@
 import { formatCount, formatNumber } from '../format/measurements';
+import { describeSkipCause } from './describeSkipCause';
 import {
   getSkippedCount,
   type ImportResult,
   MAX_FILE_BYTES,
-  MAX_POINTS_PER_RIDE,
-  type SkipCause,
   type SkippedGroup,
   type StopCause,
 } from './importResult';
@@ -17,41 +16,23 @@ interface OutcomeText {
   details: string[];
 }
 
-const CHOOSE_EXPORT = 'Choose a JSON file exported from Camber.';
+const CHOOSE_EXPORT = 'Choose a file that you exported from Camber. Its name ends in .json.';
 
 const STOP_MESSAGES: Record<StopCause, string> = {
   cancelled: 'You stopped the import. Import the file again to add the rest.',
   tooLarge: `The file is larger than ${MAX_FILE_BYTES / 1e9} GB, the most that Camber imports.`,
   empty: `The file is empty. ${CHOOSE_EXPORT}`,
-  notJson: `The file isn't valid JSON in UTF-8. GPX and ZIP files can't be imported. ${CHOOSE_EXPORT}`,
+  notJson: `Camber can't read this kind of file, such as a GPX, a ZIP or an export that another app has converted. ${CHOOSE_EXPORT}`,
   noRides: `The file holds no rides. ${CHOOSE_EXPORT}`,
-  truncated: 'The file is cut off before its end. Copy or export it again, then import it.',
+  truncated:
+    'The file is cut off, or a part of it is missing. Copy or export it again, then import it.',
   damaged: 'The file is damaged partway through. Copy or export it again, then import it.',
   readFailed: "The file couldn't be read. Save it to this phone, then import it again.",
   writeFailed: 'Your phone may be out of storage. Free some space, then import the file again.',
 };
 
-function describeSkipCause(cause: SkipCause): string {
-  switch (cause.type) {
-    case 'notRide':
-      return 'the entry is not a ride';
-    case 'tooManyPoints':
-      return `the route has more than ${formatNumber(MAX_POINTS_PER_RIDE)} points`;
-    case 'endsBeforeStart':
-      return 'the ride ends before it starts';
-    case 'missing':
-      return `“${cause.field}” is missing`;
-    case 'tooLong':
-      return `“${cause.field}” is too long`;
-    case 'invalidTime':
-      return `“${cause.field}” is not a time like 2026-06-16T08:12:00Z`;
-    case 'invalid':
-      return `“${cause.field}” has an invalid value`;
-  }
-}
-
 function describeSkippedGroup({ cause, count, firstPosition }: SkippedGroup): string {
-  const location = `${count === 1 ? '' : 'the first is '}number ${formatNumber(firstPosition)}`;
+  const location = `${count === 1 ? '' : 'the first is '}ride ${formatNumber(firstPosition)}`;
   return `${formatNumber(count)} skipped because ${describeSkipCause(cause)} (${location} in the file).`;
 }
 

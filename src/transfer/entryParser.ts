@@ -1,18 +1,18 @@
-import { JSONParser, type ParsedElementInfo } from '@streamparser/json';
 import { z } from 'zod';
 
-import type { TrackPoint } from '../rides/ride';
-import type { SkipCause, StopCause } from './importResult';
-import { getSkipCause, rideSchema, type ValidRide } from './importSchema';
-import { createTrackBuilder } from './trackBuilder';
+import { MAX_ENTRY_LENGTH, type SkipCause, type StopCause } from './importResult';
+import { getFieldProblem, rideSchema, type ValidRide } from './importSchema';
+import { createJsonSplitter } from './jsonSplitter';
 
-/** The parser holds what it cannot emit, so this bounds the memory that a foreign file takes. */
-const MAX_BYTES_WITHOUT_RIDE_DATA = 512 * 1024;
+/** A file that shows no key of an entry within this many bytes is refused without reading on. */
+const MAX_BYTES_BEFORE_ENTRY_KEY = 512 * 1024;
+/** The key of an entry's ride, or a key of its points, which may come first. */
+const ENTRY_KEY_PATTERN = /"(ride|speedMps)"\s*:/;
 
 const entrySchema = z.object({ ride: z.looseObject({}), points: z.unknown().optional() });
 
-/** One `{ ride, points }` object of a file. */
-export type Entry = { ride: ValidRide; points: TrackPoint[] } | { skipCause: SkipCause };
+/** One `{ ride, points }` object of a file. Its points are not validated yet. */
+export type Entry = { ride: ValidRide; pointValues: unknown[] } | { skipCause: SkipCause };
 
 interface EntryParser {
   /**
@@ -22,82 +22,58 @@ interface EntryParser {
   parseChunk(bytes: Uint8Array): { entries: Entry[]; stopCause: StopCause | null };
 }
 
-/** Parses a file that holds one entry or an array of entries, keeping one track in memory. */
+/** Tools that keep rides in a table write null for a field that a ride lacks. */
+function omitNullValues(fields: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+}
+
+/** Throws if `entryText` is not JSON. It is null if it exceeded `MAX_ENTRY_LENGTH`. */
+function parseEntry(entryText: string | null): Entry {
+  if (entryText === null) return { skipCause: { type: 'tooManyPoints' } };
+  const entry = entrySchema.safeParse(JSON.parse(entryText)).data;
+  if (!entry) return { skipCause: { type: 'notRide' } };
+  const { data: ride, error } = rideSchema.safeParse(omitNullValues(entry.ride));
+  if (error) return { skipCause: getFieldProblem(error, entry.ride) };
+  if (Date.parse(ride.endedAt) < Date.parse(ride.startedAt)) {
+    return { skipCause: { type: 'endsBeforeStart' } };
+  }
+  if (!Array.isArray(entry.points)) return { skipCause: { type: 'missing', field: 'points' } };
+  return { ride, pointValues: entry.points };
+}
+
+/** Parses a file of entries or arrays of entries, keeping one entry in memory. */
 export function createEntryParser(): EntryParser {
-  // The empty separator allows several top-level values, such as exports joined into one file.
-  const parser = new JSONParser({
-    paths: ['$', '$.*', '$.points.*', '$.*.points.*'],
-    separator: '',
-  });
-  let entries: Entry[] = [];
-  let track = createTrackBuilder();
-  let hasContent = false;
-  let hasRideData = false;
-  let bytesWithoutRideData = 0;
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const splitter = createJsonSplitter(MAX_ENTRY_LENGTH);
+  let firstCharacter: string | undefined;
+  let hasEntryKey = false;
+  let byteCount = 0;
 
-  function noteRideData(): void {
-    hasRideData = true;
-    bytesWithoutRideData = 0;
-  }
-
-  function validateEntry(value: unknown): Entry {
-    const entry = entrySchema.safeParse(value).data;
-    if (!entry) return { skipCause: { type: 'notRide' } };
-    noteRideData();
-    const { data: ride, error } = rideSchema.safeParse(entry.ride);
-    if (error) return { skipCause: getSkipCause(error, entry.ride, 'ride') };
-    if (Date.parse(ride.endedAt) < Date.parse(ride.startedAt)) {
-      return { skipCause: { type: 'endsBeforeStart' } };
-    }
-    if (!Array.isArray(entry.points)) return { skipCause: { type: 'missing', field: 'points' } };
-    const builtTrack = track.buildTrack();
-    return 'skipCause' in builtTrack ? builtTrack : { ride, ...builtTrack };
-  }
-
-  function addEntry(value: unknown): void {
-    entries.push(validateEntry(value));
-    track = createTrackBuilder();
-  }
-
-  parser.onValue = ({ value, parent, stack }: ParsedElementInfo) => {
-    const depth = stack.length;
-    if (depth === 0 && !Array.isArray(value)) return addEntry(value);
-    if (!Array.isArray(parent)) return;
-    if (depth === 1) addEntry(value);
-    else if (depth === 2 || Array.isArray(stack[1].value)) {
-      track.addPoint(value);
-      noteRideData();
-    }
-    // Releases the element, which the parser would keep until the end of the file.
-    parent.pop();
-  };
-
-  function parseBytes(bytes: Uint8Array): StopCause | null {
-    hasContent = true;
-    bytesWithoutRideData += bytes.length;
+  /** Appends to `entries`, so that those before a syntax error are kept. */
+  function parseBytes(bytes: Uint8Array, entries: Entry[]): StopCause | null {
+    byteCount += bytes.length;
     try {
-      parser.write(bytes);
+      const text = decoder.decode(bytes, { stream: true });
+      firstCharacter ??= text.trimStart()[0];
+      if (firstCharacter && !'[{'.includes(firstCharacter)) return 'notJson';
+      hasEntryKey ||= ENTRY_KEY_PATTERN.test(text);
+      for (const entryText of splitter.splitChunk(text)) entries.push(parseEntry(entryText));
     } catch {
-      return hasRideData ? 'damaged' : 'notJson';
+      return hasEntryKey ? 'damaged' : 'notJson';
     }
-    if (bytesWithoutRideData <= MAX_BYTES_WITHOUT_RIDE_DATA) return null;
-    return hasRideData ? 'damaged' : 'noRides';
+    return hasEntryKey || byteCount <= MAX_BYTES_BEFORE_ENTRY_KEY ? null : 'noRides';
   }
 
   function endFile(): StopCause | null {
-    if (!hasContent) return 'empty';
-    try {
-      parser.end();
-    } catch {
-      return 'truncated';
-    }
-    return hasRideData ? null : 'noRides';
+    if (!firstCharacter) return 'empty';
+    if (!splitter.isComplete()) return 'truncated';
+    return hasEntryKey ? null : 'noRides';
   }
 
   return {
     parseChunk(bytes) {
-      entries = [];
-      const stopCause = bytes.length > 0 ? parseBytes(bytes) : endFile();
+      const entries: Entry[] = [];
+      const stopCause = bytes.length > 0 ? parseBytes(bytes, entries) : endFile();
       return { entries, stopCause };
     },
   };

@@ -1,13 +1,16 @@
+import type { FieldProblem } from './importSchema';
+
 /** Ten years of commuting is about 1.2 GB. */
 export const MAX_FILE_BYTES = 4_000_000_000;
 
 /** About 69 hours at one point a second. */
 export const MAX_POINTS_PER_RIDE = 250_000;
 
-/** Why one entry of a file was not imported. `field` is the key as the file spells it. */
-export type SkipCause =
-  | { type: 'notRide' | 'tooManyPoints' | 'endsBeforeStart' }
-  | { type: 'missing' | 'invalid' | 'invalidTime' | 'tooLong'; field: string };
+/** Holds `MAX_POINTS_PER_RIDE` indented points, and bounds the memory that one entry takes. */
+export const MAX_ENTRY_LENGTH = 64_000_000;
+
+/** Why one entry of a file was not imported. */
+export type SkipCause = { type: 'notRide' | 'tooManyPoints' | 'endsBeforeStart' } | FieldProblem;
 
 export interface SkippedGroup {
   cause: SkipCause;

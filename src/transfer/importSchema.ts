@@ -9,7 +9,6 @@ import {
   WORKOUT_PARTS,
 } from '../db/enums';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../rides/ride';
-import type { SkipCause } from './importResult';
 
 /** Far above any real figure, and low enough that totals stay finite. */
 const MAX_MAGNITUDE = 1e9;
@@ -35,20 +34,23 @@ function defaultToNull<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
-export const pointSchema = z.object({
-  t: time,
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  altM: signedQuantity.nullish(),
-  speedMps: quantity,
-});
+/** Compiled, because an import runs it millions of times. */
+export const pointSchema = z.compile(
+  z.object({
+    t: time,
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    altM: signedQuantity.nullish(),
+    speedMps: quantity,
+  }),
+);
 
 /** `boardId` is not read: it has a meaning only on the phone that wrote the file. */
 export const rideSchema = z.object({
   // The ID becomes a segment of a route.
   id: z.string().regex(/^[\w-]{1,64}$/),
-  name: z.string().max(MAX_NAME_LENGTH).nullish(),
-  notes: z.string().max(MAX_NOTES_LENGTH).nullish(),
+  name: z.string().max(MAX_NAME_LENGTH).optional(),
+  notes: z.string().max(MAX_NOTES_LENGTH).default(''),
   startedAt: time,
   endedAt: time,
   movingSec: quantity.int(),
@@ -84,14 +86,22 @@ export const rideSchema = z.object({
 
 export type ValidRide = z.infer<typeof rideSchema>;
 
-/** Names the first problem that a schema found in `input`, the value at `parentField`. */
-export function getSkipCause(error: z.ZodError, input: unknown, parentField: string): SkipCause {
+/** A key of a ride or of a point, or `points` for the array. */
+export type FileField = keyof ValidRide | keyof z.infer<typeof pointSchema> | 'points';
+
+export interface FieldProblem {
+  type: 'missing' | 'invalid' | 'invalidTime' | 'tooLong';
+  field: FileField;
+}
+
+/** Names the first problem that `rideSchema` or `pointSchema` found in `input`. */
+export function getFieldProblem(error: z.ZodError, input: unknown): FieldProblem {
   const [issue] = error.issues;
-  if (issue.path.length === 0) return { type: 'invalid', field: parentField };
-  const key = String(issue.path[0]);
-  const field = `${parentField}.${key}`;
-  if ((input as Record<string, unknown>)[key] == null) return { type: 'missing', field };
-  if (['t', 'startedAt', 'endedAt'].includes(key)) return { type: 'invalidTime', field };
+  // Only a point can be something other than an object here.
+  if (issue.path.length === 0) return { type: 'invalid', field: 'points' };
+  const field = issue.path[0] as FileField;
+  if ((input as Record<string, unknown>)[field] == null) return { type: 'missing', field };
+  if (['t', 'startedAt', 'endedAt'].includes(field)) return { type: 'invalidTime', field };
   if (issue.code === 'too_big' && issue.origin === 'string') return { type: 'tooLong', field };
   return { type: 'invalid', field };
 }

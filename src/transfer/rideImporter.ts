@@ -3,6 +3,7 @@ import type { Clock } from '../device/clock';
 import type { Ride, TrackPoint } from '../rides/ride';
 import type { RideRepository } from '../rides/rideRepository';
 import { createThumbnailPath } from '../rides/thumbnailPath';
+import { buildTrack } from './buildTrack';
 import { createEntryParser, type Entry } from './entryParser';
 import type { PickedFile } from './fileSystem';
 import {
@@ -17,7 +18,7 @@ import { toStoredRide } from './toStoredRide';
 import type { TransferJob } from './transferJob';
 
 const BYTES_PER_READ = 16 * 1024;
-const POINTS_PER_TRANSACTION = 500;
+const POINTS_PER_TRANSACTION = 2000;
 const HIDDEN_STATE = { state: 'importing' } as const;
 
 interface RideImporter {
@@ -71,16 +72,18 @@ export function createRideImporter({ clock, rides, board }: ImporterDependencies
   }
 
   async function importEntry(entry: Entry, context: ImportContext): Promise<void> {
-    const { result } = context;
-    if ('skipCause' in entry) {
-      addSkippedEntry(result, entry.skipCause);
-    } else if (rides.getRide(entry.ride.id)) {
+    const { result, signal, slice } = context;
+    if ('skipCause' in entry) return addSkippedEntry(result, entry.skipCause);
+    if (rides.getRide(entry.ride.id)) {
       result.existingCount += 1;
-    } else {
-      const ride = linkBoard(toStoredRide(entry.ride, clock));
-      const isStored = await storeRide(ride, entry.points, context);
-      if (isStored) result.importedCount += 1;
+      return;
     }
+    const track = await buildTrack(entry.pointValues, slice);
+    if ('skipCause' in track) return addSkippedEntry(result, track.skipCause);
+    if (signal.aborted) return;
+    const ride = linkBoard(toStoredRide(entry.ride, clock));
+    const isStored = await storeRide(ride, track.points, context);
+    if (isStored) result.importedCount += 1;
   }
 
   async function importEntries(

@@ -10,6 +10,9 @@ const GPX_START =
 /** Control characters and noncharacters, which XML 1.0 forbids even when escaped. */
 const FORBIDDEN_CHARACTERS = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
 
+/** The GPX schema excludes a longitude of exactly 180. */
+const MAX_LON = 179.9999999;
+
 const xmlBuilder = new XmlBuilder({ ignoreAttributes: false });
 
 function toXmlText(text: string): string {
@@ -25,7 +28,7 @@ function serializeTrackStart(ride: Ride): string {
 
 /** `toFixed` keeps a value near zero out of exponent notation, which xsd:decimal forbids. */
 function serializePoint({ timeMs, lat, lon, altM }: PortablePoint, geoidHeightM: number): string {
-  const position = { '@_lat': lat.toFixed(7), '@_lon': lon.toFixed(7) };
+  const position = { '@_lat': lat.toFixed(7), '@_lon': Math.min(lon, MAX_LON).toFixed(7) };
   // Stored altitudes are ellipsoidal, and GPX readers expect sea level.
   const ele = altM === null ? undefined : (altM - geoidHeightM).toFixed(1);
   const trkpt = { ...position, ele, time: formatIsoTime(timeMs) };

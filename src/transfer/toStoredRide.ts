@@ -2,7 +2,7 @@ import type { Clock } from '../device/clock';
 import { createEmptyRide, getDurationSec, type Ride } from '../rides/ride';
 import type { ValidRide } from './importSchema';
 
-/** Returns the offset that ends `isoTime`, or undefined for `Z`, which says nothing of the place. */
+/** Returns the offset that ends `isoTime`, or undefined for `Z`, which says nothing of the location. */
 function parseUtcOffsetMin(isoTime: string): number | undefined {
   const match = /([+-])(\d\d):(\d\d)$/.exec(isoTime);
   if (!match) return undefined;
@@ -12,7 +12,7 @@ function parseUtcOffsetMin(isoTime: string): number | undefined {
 
 /** Converts a file's ride and fills what the file omits. The board and thumbnail stay empty. */
 export function toStoredRide(validRide: ValidRide, clock: Pick<Clock, 'getUtcOffsetMin'>): Ride {
-  const { startedAt, endedAt, name, notes, ...fields } = validRide;
+  const { startedAt, endedAt, name, ...fields } = validRide;
   const startedAtMs = Date.parse(startedAt);
   const endedAtMs = Date.parse(endedAt);
   const utcOffsetMin =
@@ -28,7 +28,6 @@ export function toStoredRide(validRide: ValidRide, clock: Pick<Clock, 'getUtcOff
     ...defaults,
     ...fields,
     name: name?.trim() ? name : defaults.name,
-    notes: notes ?? '',
     endedAtMs,
     utcOffsetMin,
     pauses,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../device/system';
 import type { SettingsService } from '../settings/settingsService';
+import type { PickedFile } from './fileSystem';
 import { createEmptyResult, type ImportResult } from './importResult';
 import { createRideExporter, type ExporterDependencies, type ExportFormat } from './rideExporter';
 import { createRideImporter, type ImporterDependencies } from './rideImporter';
@@ -38,6 +39,14 @@ interface Dependencies extends ExporterDependencies, ImporterDependencies {
 }
 
 const IDLE_STATE: TransferState = { phase: 'idle' };
+
+function closeFile(file: PickedFile): void {
+  try {
+    file.close();
+  } catch {
+    // The rides are stored by now, so the result of the import stands.
+  }
+}
 
 export function createTransferService(dependencies: Dependencies): TransferService {
   const { clock, fileSystem, settings } = dependencies;
@@ -90,7 +99,7 @@ export function createTransferService(dependencies: Dependencies): TransferServi
       if (!file) return IDLE_STATE;
       job.reportProgress(0);
       const result = await importer.importFile(file, job);
-      file.close();
+      closeFile(file);
       return { phase: 'imported', result };
     } catch {
       return { phase: 'imported', result: { ...createEmptyResult(), stopCause: 'readFailed' } };

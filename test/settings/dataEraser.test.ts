@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { pairBoard } from '../../dev/pairBoard';
+import { firedAlerts } from '../../src/db/schema/firedAlerts';
 import { buildRide, buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 import { buildEntry, exportRide, importFile } from '../transfer/transferSupport';
@@ -29,8 +30,6 @@ test('empties the rides, track points, boards and settings', async () => {
 
 test('leaves no deleted row readable in the database file', async () => {
   const app = await createTestApp();
-  // Without this, SQLite would already overwrite most of each row as it deletes it.
-  app.database.all(sql`PRAGMA secure_delete = OFF`);
   for (let index = 0; index < 50; index += 1) {
     app.services.rides.insertRide(buildRide({ id: `ride-${index}`, notes: 'Home address' }), []);
   }
@@ -38,6 +37,29 @@ test('leaves no deleted row readable in the database file', async () => {
   await app.services.eraser.deleteAllData();
 
   expect(Buffer.from(app.sqlite.export()).includes('Home address')).toBe(false);
+});
+
+test('leaves no row that refers to a deleted ride', async () => {
+  const { services, database } = await createAppWithRide();
+  database.insert(firedAlerts).values({ rideId: 'ride-1', alertKey: 'lowBattery' }).run();
+
+  await services.eraser.deleteAllData();
+
+  expect(database.all(sql`PRAGMA foreign_key_check`)).toEqual([]);
+});
+
+test.each([
+  ['succeeds', false],
+  ['fails', true],
+])('keeps foreign keys and secure deletion on after it %s', async (_, isStorageFailing) => {
+  const app = await createAppWithRide();
+  app.setIsStorageFailing(isStorageFailing);
+
+  await Promise.allSettled([app.services.eraser.deleteAllData()]);
+
+  expect(app.database.all(sql`SELECT * FROM pragma_foreign_keys, pragma_secure_delete`)).toEqual([
+    { foreign_keys: 1, secure_delete: 1 },
+  ]);
 });
 
 test('clears the tile cache', async () => {

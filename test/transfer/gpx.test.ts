@@ -96,3 +96,7 @@ test('drops the control characters that XML forbids', () => {
 test('is well-formed without points', () => {
   expect(findElements('trk', { pages: [] })).toHaveLength(1);
 });
+
+test('keeps a longitude below 180, which the schema excludes', () => {
+  expect(findPoint({ lon: 180 }).lon).toBe('179.9999999');
+});

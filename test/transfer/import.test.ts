@@ -45,6 +45,7 @@ describe('a file saved in another way', () => {
     ['offsets without a colon', indented.replaceAll('Z"', '+0000"')],
     ['points before the ride', { points: entry.points, ride: entry.ride }],
     ['unknown keys', { ...entry, app: { points: [1] }, ride: { ...entry.ride, points: [2] } }],
+    ['null for absent fields', buildEntry({ notes: entry.ride.notes, state: null, pauses: null })],
     ['an enclosing array', [entry]],
     ['points out of order', { ...entry, points: entry.points.toReversed() }],
     ['repeated points', { ...entry, points: [...entry.points, ...entry.points] }],
@@ -53,6 +54,25 @@ describe('a file saved in another way', () => {
 
     expect(expected.ride.notes).toBe('Grüße 🛹');
     expect(await importRide(content)).toEqual(expected);
+  });
+
+  test('imports a character whose bytes span two reads', async () => {
+    const notes = '🛹'.repeat(250);
+    const padding = ' '.repeat(16 * 1024 - 500);
+    const texts = ['', ' '].map((shift) => shift + padding + JSON.stringify(buildEntry({ notes })));
+
+    for (const text of texts) expect((await importRide(text)).ride.notes).toBe(notes);
+  });
+
+  test('keeps the first of the points that share a time', async () => {
+    const [first, second] = entry.points;
+
+    const { points } = await importRide({
+      ...entry,
+      points: [second, first, { ...second, lat: 0 }],
+    });
+
+    expect(points.map(({ lat }) => lat)).toEqual([first.lat, second.lat]);
   });
 
   test('imports several exports joined into one file', async () => {

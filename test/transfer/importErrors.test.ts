@@ -1,6 +1,5 @@
 import { describeOutcome } from '../../src/transfer/describeOutcome';
 import { MAX_FILE_BYTES, MAX_POINTS_PER_RIDE } from '../../src/transfer/importResult';
-import { createTrackBuilder } from '../../src/transfer/trackBuilder';
 import { buildRide, buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 import { buildEntry, createAppWithImport, importFile, listSavedRideIds } from './transferSupport';
@@ -16,19 +15,22 @@ function buildEntryWithPoint(pointChanges) {
 
 describe('an invalid ride', () => {
   test.each([
-    ['“ride.distanceM” is missing', buildEntry({ distanceM: undefined })],
-    ['“ride.kcal” has an invalid value', buildEntry({ kcal: '59' })],
-    ['“ride.distanceM” has an invalid value', buildEntry({ distanceM: -1 })],
-    ['“ride.id” has an invalid value', buildEntry({ id: '../settings' })],
-    ['“ride.state” has an invalid value', buildEntry({ state: 'recording' })],
-    ['“ride.name” is too long', buildEntry({ name: 'x'.repeat(61) })],
-    ['“ride.startedAt” is not a time like', buildEntry({ startedAt: '2027-06-15T08:00:00' })],
+    ['the distance is missing', buildEntry({ distanceM: undefined })],
+    ['the calorie count is unreadable', buildEntry({ kcal: '59' })],
+    ['the distance is unreadable or impossible', buildEntry({ distanceM: -1 })],
+    ["the ride's ID is unreadable", buildEntry({ id: '../settings' })],
+    ['the mark of a finished ride is unreadable', buildEntry({ state: 'recording' })],
+    ['the name is too long', buildEntry({ name: 'x'.repeat(61) })],
+    [
+      'the start time is unreadable or has no time zone',
+      buildEntry({ startedAt: '2027-06-15T08:00:00' }),
+    ],
     ['the ride ends before it starts', buildEntry({ endedAt: '2027-06-15T07:00:00Z' })],
-    ['“points” is missing', { ride: buildEntry().ride }],
-    ['“points” has an invalid value', { ...buildEntry(), points: [null] }],
-    ['“points.lat” has an invalid value', buildEntryWithPoint({ lat: 91 })],
-    ['“points.t” is not a time like', buildEntryWithPoint({ t: '2027-02-30T08:00:00Z' })],
-    ['the entry is not a ride', 42],
+    ['the route is missing', { ride: buildEntry().ride }],
+    ['the route is unreadable', { ...buildEntry(), points: [null] }],
+    ['a latitude along the route is unreadable or impossible', buildEntryWithPoint({ lat: 91 })],
+    ['a time along the route is unreadable', buildEntryWithPoint({ t: '2027-02-30T08:00:00Z' })],
+    ['it holds no ride details', 42],
   ])('is skipped because %s', async (expectedCause, entry) => {
     const app = await createAppWithImport([entry, buildEntry({ id: 'valid' })]);
 
@@ -36,13 +38,14 @@ describe('an invalid ride', () => {
     expect(listSavedRideIds(app)).toEqual(['valid']);
   });
 
-  test('is skipped when it has more points than the limit', () => {
-    const track = createTrackBuilder();
-    const [point] = buildEntry().points;
+  test('is skipped when it has more points than the limit', async () => {
+    const points = Array(MAX_POINTS_PER_RIDE + 1).fill(0);
 
-    for (let count = 0; count <= MAX_POINTS_PER_RIDE; count += 1) track.addPoint(point);
+    const app = await createAppWithImport({ ...buildEntry(), points });
 
-    expect(track.buildTrack()).toEqual({ skipCause: { type: 'tooManyPoints' } });
+    expect(getOutcomeText(app).details).toEqual([
+      expect.stringContaining('more than 250,000 points'),
+    ]);
   });
 });
 
@@ -60,8 +63,8 @@ test('the result counts the rides and names each cause once, with a position', a
     kind: 'warning',
     title: '2 imported, 1 already here, 3 skipped',
     details: [
-      '2 skipped because “ride.kcal” is missing (the first is number 3 in the file).',
-      '1 skipped because “points.lon” has an invalid value (number 6 in the file).',
+      '2 skipped because the calorie count is missing (the first is ride 3 in the file).',
+      '1 skipped because a longitude along the route is unreadable or impossible (ride 6 in the file).',
     ],
   });
 });
@@ -69,11 +72,17 @@ test('the result counts the rides and names each cause once, with a position', a
 describe('an unsupported file', () => {
   test.each([
     ['nothing', '', 'is empty'],
-    ['GPX', '<?xml version="1.0"?><gpx></gpx>', "isn't valid JSON"],
-    ['ZIP', new Uint8Array([0x50, 0x4b, 3, 4, 0, 0]), "isn't valid JSON"],
-    ['CSV', '47.26,11.39\n47.27,11.39', "isn't valid JSON"],
-    ['UTF-16', Buffer.from(`\uFEFF${JSON.stringify(buildEntry())}`, 'utf16le'), 'in UTF-8'],
+    ['GPX', '<?xml version="1.0"?><gpx></gpx>', "can't read this kind of file"],
+    ['ZIP', new Uint8Array([0x50, 0x4b, 3, 4, 0, 0]), "can't read this kind of file"],
+    ['CSV', '47.26,11.39\n47.27,11.39', "can't read this kind of file"],
+    [
+      'UTF-16',
+      Buffer.from(`\uFEFF${JSON.stringify(buildEntry())}`, 'utf16le'),
+      'another app has converted',
+    ],
     ['GeoJSON', { type: 'FeatureCollection', features: [] }, 'holds no rides'],
+    ['only whitespace', '\r\n', 'is empty'],
+    ['the points of another app', { path: { points: [{ latE7: 472600000 }] } }, 'holds no rides'],
     ['an empty array', [], 'holds no rides'],
   ])('with %s gets a message that names the cause', async (_, content, expectedCause) => {
     const app = await createAppWithImport(content);
@@ -151,6 +160,20 @@ test('a failed read is reported', async () => {
   app.fakes.fileSystem.setIsFailing(true);
 
   expect((await importFile(app, buildEntry())).stopCause).toBe('readFailed');
+});
+
+test('a file that cannot be closed keeps its result', async () => {
+  const app = await createTestApp();
+  const { fileSystem } = app.fakes;
+  const { pickFile } = fileSystem;
+  fileSystem.pickFile = async () => ({
+    ...(await pickFile()),
+    close() {
+      throw new Error('Descriptor is invalid');
+    },
+  });
+
+  expect(await importFile(app, buildEntry())).toMatchObject({ importedCount: 1, stopCause: null });
 });
 
 test('a failed database write is reported', async () => {
