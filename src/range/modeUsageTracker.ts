@@ -1,14 +1,14 @@
 import type { RideMode } from '../db/enums';
 import type { ModeUsage } from '../rides/ride';
 
-export interface UsageSample {
+interface UsageSample {
   /** The ride's distance so far. */
   distanceM: number;
   batteryPct: number;
   mode: RideMode;
 }
 
-export interface ModeUsageTracker {
+interface ModeUsageTracker {
   /**
    * Adds the distance and battery drop since the previous sample to that sample's mode. Pass null
    * while paused, disconnected, charging or on another pack, which leaves that interval out.
