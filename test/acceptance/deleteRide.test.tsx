@@ -16,7 +16,7 @@ test('deleting one of two rides leaves the other with its track', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Delete ride' }));
   await fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
 
-  expect(await screen.findByLabelText('Rides, 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Ride, 1')).toBeOnTheScreen();
   expect(screen.queryByText('Ride to delete')).not.toBeOnTheScreen();
 
   await fireEvent.press(screen.getByText('Ride to keep'));
