@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   },
   // "Beginner" must fit a fifth of the row.
   narrowName: { fontSize: 12, letterSpacing: -0.2 },
-  rowDetail: { height: 16, justifyContent: 'center' },
+  rowDetail: { height: 20, justifyContent: 'center' },
   spinner: { transform: [{ scale: 0.7 }] },
 });

@@ -45,9 +45,9 @@ export const RideRow = memo(function RideRow({ ride, dayLabel }: RideRowProps): 
     <Touchable
       label={spokenParts.join(', ')}
       onPress={() => router.navigate(`/rides/${encodeURIComponent(ride.id)}`)}
-      style={[styles.row, isLargeText && styles.alignedTop]}
+      style={[styles.row, isLargeText && styles.spacious]}
     >
-      <RouteThumbnail path={ride.thumbnailPath} />
+      {!isLargeText && <RouteThumbnail path={ride.thumbnailPath} />}
       <View style={[styles.body, isLargeText && styles.stacked]}>
         <View style={styles.text}>
           <View style={styles.title}>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 7,
   },
-  alignedTop: { alignItems: 'flex-start', paddingVertical: SPACING.md },
+  spacious: { paddingVertical: SPACING.md },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: SPACING.xs },
   text: { flexGrow: 1, flexShrink: 1 },

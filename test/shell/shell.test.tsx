@@ -1,0 +1,53 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { flushPromises } from '../../dev/fakes/fakeTime';
+import { startLaunch } from '../../src/shell/launch';
+import { createTestApp } from '../support/createTestApp';
+import { renderApp } from '../support/renderApp';
+
+describe('launch', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterEach(() => jest.restoreAllMocks());
+
+  async function startFailingLaunch(services) {
+    const start = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('disk full'))
+      .mockResolvedValue(services);
+    const launch = startLaunch(start);
+    await flushPromises();
+    return launch;
+  }
+
+  test('reports a database that fails to open', async () => {
+    const launch = await startFailingLaunch({});
+
+    expect(launch.store.getState()).toEqual({ services: null, hasFailed: true });
+  });
+
+  test('recovers on a retry', async () => {
+    const { services } = await createTestApp();
+    const launch = await startFailingLaunch(services);
+
+    launch.retry();
+    await flushPromises();
+
+    expect(launch.store.getState().services).toBe(services);
+  });
+});
+
+test('explains an unknown route', async () => {
+  await renderApp(await createTestApp(), '/no-such-screen');
+
+  expect(screen.getByRole('button', { name: 'Go to Board' })).toBeOnTheScreen();
+});
+
+test('marks the Ride tab while a ride is in progress', async () => {
+  const app = await createTestApp();
+  await app.services.location.requestAccess();
+  await renderApp(app, '/history');
+
+  await act(() => app.services.recorder.startRide());
+
+  expect(screen.getByHintText('A ride is in progress')).toBeOnTheScreen();
+});
