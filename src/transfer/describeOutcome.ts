@@ -21,11 +21,11 @@ const CHOOSE_EXPORT = 'Choose a file that you exported from Camber. Its name end
 const STOP_MESSAGES: Record<StopCause, string> = {
   cancelled: 'You stopped the import. Import the file again to add the rest.',
   tooLarge: `The file is larger than ${MAX_FILE_BYTES / 1e9} GB, the most that Camber imports.`,
+  rideTooLarge: 'A ride in the file is far too long to import, so the import stopped there.',
   empty: `The file is empty. ${CHOOSE_EXPORT}`,
   notJson: `Camber can't read this kind of file, such as a GPX, a ZIP or an export that another app has converted. ${CHOOSE_EXPORT}`,
   noRides: `The file holds no rides. ${CHOOSE_EXPORT}`,
-  truncated:
-    'The file is cut off, or a part of it is missing. Copy or export it again, then import it.',
+  truncated: 'The file is cut off before its end. Copy or export it again, then import it.',
   damaged: 'The file is damaged partway through. Copy or export it again, then import it.',
   readFailed: "The file couldn't be read. Save it to this phone, then import it again.",
   writeFailed: 'Your phone may be out of storage. Free some space, then import the file again.',

@@ -6,9 +6,6 @@ export const MAX_FILE_BYTES = 4_000_000_000;
 /** About 69 hours at one point a second. */
 export const MAX_POINTS_PER_RIDE = 250_000;
 
-/** Holds `MAX_POINTS_PER_RIDE` indented points, and bounds the memory that one entry takes. */
-export const MAX_ENTRY_LENGTH = 64_000_000;
-
 /** Why one entry of a file was not imported. */
 export type SkipCause = { type: 'notRide' | 'tooManyPoints' | 'endsBeforeStart' } | FieldProblem;
 
@@ -23,6 +20,7 @@ export interface SkippedGroup {
 export type StopCause =
   | 'cancelled'
   | 'tooLarge'
+  | 'rideTooLarge'
   | 'empty'
   | 'notJson'
   | 'noRides'
@@ -30,6 +28,12 @@ export type StopCause =
   | 'damaged'
   | 'readFailed'
   | 'writeFailed';
+
+export class ImportStopError extends Error {
+  constructor(readonly stopCause: StopCause) {
+    super(`Import stopped with stopCause ${stopCause}`);
+  }
+}
 
 export interface ImportResult {
   importedCount: number;

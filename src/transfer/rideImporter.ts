@@ -4,18 +4,20 @@ import type { Ride, TrackPoint } from '../rides/ride';
 import type { RideRepository } from '../rides/rideRepository';
 import { createThumbnailPath } from '../rides/thumbnailPath';
 import { buildTrack } from './buildTrack';
-import { createEntryParser, type Entry } from './entryParser';
 import type { PickedFile } from './fileSystem';
 import {
   addSkippedEntry,
   createEmptyResult,
   type ImportResult,
+  ImportStopError,
   MAX_FILE_BYTES,
   type StopCause,
 } from './importResult';
+import { readEntries } from './readEntries';
 import { startTimeSlice, type TimeSlice } from './timeSlice';
 import { toStoredRide } from './toStoredRide';
 import type { TransferJob } from './transferJob';
+import { validateEntry } from './validateEntry';
 
 const BYTES_PER_READ = 16 * 1024;
 const POINTS_PER_TRANSACTION = 2000;
@@ -38,6 +40,10 @@ interface ImportContext {
   result: ImportResult;
   signal: AbortSignal;
   slice: TimeSlice;
+}
+
+function stopImport(stopCause: StopCause): never {
+  throw new ImportStopError(stopCause);
 }
 
 export function createRideImporter({ clock, rides, board }: ImporterDependencies): RideImporter {
@@ -71,8 +77,9 @@ export function createRideImporter({ clock, rides, board }: ImporterDependencies
     return true;
   }
 
-  async function importEntry(entry: Entry, context: ImportContext): Promise<void> {
+  async function importEntry(value: unknown, context: ImportContext): Promise<void> {
     const { result, signal, slice } = context;
+    const entry = validateEntry(value);
     if ('skipCause' in entry) return addSkippedEntry(result, entry.skipCause);
     if (rides.getRide(entry.ride.id)) {
       result.existingCount += 1;
@@ -86,28 +93,28 @@ export function createRideImporter({ clock, rides, board }: ImporterDependencies
     if (isStored) result.importedCount += 1;
   }
 
-  async function importEntries(
+  function importEntries(
     file: PickedFile,
     { signal, reportProgress }: TransferJob,
     result: ImportResult,
   ): Promise<StopCause | null> {
-    const parser = createEntryParser();
+    let slice = startTimeSlice(clock);
     let readByteCount = 0;
-    for (;;) {
-      const bytes = await file.readBytes(BYTES_PER_READ).catch(() => null);
-      if (!bytes) return 'readFailed';
-      const slice = startTimeSlice(clock);
-      const { entries, stopCause } = parser.parseChunk(bytes);
-      for (const entry of entries) {
-        await slice.yieldIfDue();
-        if (signal.aborted) return 'cancelled';
-        await importEntry(entry, { result, signal, slice });
-      }
-      if (signal.aborted) return 'cancelled';
-      if (stopCause || bytes.length === 0) return stopCause;
+
+    async function readBytes(): Promise<Uint8Array> {
+      const bytes = await file.readBytes(BYTES_PER_READ).catch(() => stopImport('readFailed'));
+      if (signal.aborted) stopImport('cancelled');
+      slice = startTimeSlice(clock);
       readByteCount += bytes.length;
-      reportProgress(readByteCount / file.sizeBytes);
+      if (bytes.length > 0) reportProgress(readByteCount / file.sizeBytes);
+      return bytes;
     }
+
+    return readEntries(readBytes, async (value) => {
+      await importEntry(value, { result, signal, slice }).catch(() => stopImport('writeFailed'));
+      await slice.yieldIfDue();
+      if (signal.aborted) stopImport('cancelled');
+    });
   }
 
   return {

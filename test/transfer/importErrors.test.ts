@@ -155,6 +155,14 @@ test('a damaged file imports the rides before the damage', async () => {
   expect(result).toMatchObject({ importedCount: 1, stopCause: 'damaged' });
 });
 
+test('a ride that is too large for memory stops the import', async () => {
+  const text = `[${JSON.stringify(buildEntry())},{"ride":{},${' '.repeat(65_000_000)}`;
+
+  const { result } = await createAppWithImport(text);
+
+  expect(result).toMatchObject({ importedCount: 1, stopCause: 'rideTooLarge' });
+});
+
 test('a failed read is reported', async () => {
   const app = await createTestApp();
   app.fakes.fileSystem.setIsFailing(true);
