@@ -28,7 +28,7 @@ const simulation = openDatabase(':memory:').then((database) =>
 );
 const launch = startLaunch(async () => (await simulation).context.services);
 
-function Panel(): ReactElement {
+function LoadedSimulatorPanel(): ReactElement {
   return <SimulatorPanel simulation={use(simulation)} groups={CONTROL_GROUPS} />;
 }
 
@@ -36,7 +36,7 @@ registerRootComponent(() => (
   <>
     <App launch={launch} />
     <Suspense>
-      <Panel />
+      <LoadedSimulatorPanel />
     </Suspense>
   </>
 ));

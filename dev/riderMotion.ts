@@ -1,5 +1,8 @@
-import { type Coordinate, getDistanceM, offsetCoordinate } from '../src/geo/geometry';
+import { randomLcg } from 'd3-random';
+
+import { type Coordinate, getDistanceM } from '../src/geo/geometry';
 import type { Fix } from '../src/location/locationSource';
+import { offsetCoordinate } from './offsetCoordinate';
 import { WAYPOINTS } from './waypoints';
 
 interface RiderMotion {
@@ -43,18 +46,10 @@ function getAltitudeM({ lat, lon }: Coordinate): number {
   return BASE_ALTITUDE_M + 8 * Math.sin(lat * 520) + 5 * Math.sin(lon * 610);
 }
 
-/** Returns a linear congruential generator of numbers in [0, 1). */
-function createRandom(seed: number): () => number {
-  let state = Math.imul(seed, 0x9e3779b1) >>> 0;
-  return () => {
-    state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
-    return state / 2 ** 32;
-  };
-}
-
 /** `seed` selects the first waypoint, the cruising speeds, the red lights and the GPS noise. */
 export function createRiderMotion(seed: number): RiderMotion {
-  const getRandom = createRandom(seed);
+  // The multiplication decorrelates consecutive seeds.
+  const getRandom = randomLcg(Math.imul(seed, 0x9e3779b1) >>> 0);
   const getNoise = (amplitude: number): number => (getRandom() * 2 - 1) * amplitude;
   let legIndex = Math.abs(seed * 7) % LEGS.length;
   let offsetM = 0;

@@ -1,4 +1,5 @@
 import type { Clock } from '../src/device/clock';
+import { DAY_MS, MINUTE_MS } from '../src/device/durations';
 import { getLocalDate } from '../src/format/time';
 import { buildRideFromFixes } from '../src/recording/buildRideFromFixes';
 import type { RideWithTrack } from '../src/recording/endedRide';
@@ -8,8 +9,6 @@ import { generateRideFixes } from './generateRideFixes';
 
 type Dependencies = Pick<Services, 'clock' | 'rides'>;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const DEFAULT_DURATION_SEC = 724;
 const METRES_PER_BATTERY_PCT = 220;
 /** Older samples have statistics and a thumbnail only, so that thousands load in seconds. */
@@ -49,7 +48,7 @@ function recordRide(startedAtMs: number, durationSec: number): RideWithTrack {
 
 /** Returns an unused UUID derived from `seed`, so that samples are reproducible. */
 function createSampleId({ rides }: Pick<Dependencies, 'rides'>, seed: number): string {
-  const id = `00000000-0000-4000-9000-${seed.toString(16).padStart(12, '0')}`;
+  const id = `00000000-0000-4000-b000-${seed.toString(16).padStart(12, '0')}`;
   return rides.getRide(id) ? createSampleId({ rides }, seed + 1) : id;
 }
 

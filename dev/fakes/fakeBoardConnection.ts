@@ -22,7 +22,7 @@ export interface RadioConditions {
 
 export interface FakeBoardConnection extends GattConnection {
   /** Applies a change of the radio or the board to this connection. */
-  synchronize(): void;
+  synchronizeState(): void;
 }
 
 interface Options {
@@ -108,7 +108,7 @@ export function createFakeBoardConnection(options: Options): FakeBoardConnection
     }
   }
 
-  function synchronize(): void {
+  function synchronizeState(): void {
     if (options.isReachable()) {
       completeOpen?.();
       sendNotifications();
@@ -120,7 +120,7 @@ export function createFakeBoardConnection(options: Options): FakeBoardConnection
 
   return {
     close,
-    synchronize,
+    synchronizeState,
 
     open: (timeoutMs) =>
       new Promise((resolve, reject) => {
@@ -136,7 +136,7 @@ export function createFakeBoardConnection(options: Options): FakeBoardConnection
           isOpen = true;
           resolve();
         };
-        synchronize();
+        synchronizeState();
       }),
 
     async discoverCharacteristics() {

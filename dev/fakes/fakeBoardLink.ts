@@ -50,7 +50,7 @@ export function createFakeBoardLink({ time }: { time: FakeTime }): FakeBoardLink
   let cancelScan: Cancel | null = null;
 
   function synchronizeConnections(): void {
-    [...connections].forEach((connection) => connection.synchronize());
+    [...connections].forEach((connection) => connection.synchronizeState());
   }
 
   function listAdvertisements(): Advertisement[] {
@@ -92,14 +92,14 @@ export function createFakeBoardLink({ time }: { time: FakeTime }): FakeBoardLink
     },
 
     startScan(serviceUuids, onAdvertisement, onError) {
-      function advertise(): void {
+      function sendAdvertisements(): void {
         if (access !== 'granted') return onError();
-        cancelScan = time.startTimer(advertise, ADVERTISING_INTERVAL_MS);
+        cancelScan = time.startTimer(sendAdvertisements, ADVERTISING_INTERVAL_MS);
         listAdvertisements()
           .filter((packet) => packet.serviceUuids.some((uuid) => serviceUuids.includes(uuid)))
           .forEach(onAdvertisement);
       }
-      cancelScan = time.startTimer(advertise, ADVERTISING_INTERVAL_MS);
+      cancelScan = time.startTimer(sendAdvertisements, ADVERTISING_INTERVAL_MS);
       return () => cancelScan?.();
     },
 

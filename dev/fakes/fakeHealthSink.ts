@@ -1,4 +1,4 @@
-import type { WorkoutPart } from '../../src/db/enums';
+import { WORKOUT_PARTS } from '../../src/db/enums';
 import {
   UNAVAILABLE_PERMISSIONS,
   type HealthPermissions,
@@ -7,12 +7,10 @@ import {
 import type { Workout } from '../../src/health/workout';
 import type { FakeTime } from './fakeTime';
 
-const ALL_PARTS: WorkoutPart[] = ['distance', 'energy', 'elevation', 'speed', 'route'];
-
 const PERMISSIONS_BY_ACCESS = {
   granted: { isAvailable: true, canWriteWorkouts: true, deniedParts: [] },
   partial: { isAvailable: true, canWriteWorkouts: true, deniedParts: ['energy', 'route'] },
-  denied: { isAvailable: true, canWriteWorkouts: false, deniedParts: ALL_PARTS },
+  denied: { isAvailable: true, canWriteWorkouts: false, deniedParts: [...WORKOUT_PARTS] },
   unavailable: UNAVAILABLE_PERMISSIONS,
 } satisfies Record<string, HealthPermissions>;
 

@@ -1,6 +1,7 @@
-import { offsetCoordinate, type Coordinate } from '../../src/geo/geometry';
+import type { Coordinate } from '../../src/geo/geometry';
 import type { LocationAccess } from '../../src/location/locationService.types';
 import type { Fix, FixListener, LocationSource } from '../../src/location/locationSource';
+import { offsetCoordinate } from '../offsetCoordinate';
 import type { FakeTime } from './fakeTime';
 
 interface Movement {

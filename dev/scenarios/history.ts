@@ -1,7 +1,6 @@
+import { HOUR_MS } from '../../src/device/durations';
 import { insertSampleRide, insertSampleRides } from '../sampleRides';
 import type { Scenario } from './scenario';
-
-const HOUR_MS = 3_600_000;
 
 export const historyScenarios: Scenario[] = [
   { name: 'history-empty', path: '/history' },

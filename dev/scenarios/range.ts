@@ -1,9 +1,9 @@
+import { DAY_MS } from '../../src/device/durations';
 import type { DevContext } from '../devContext';
 import { pairBoard } from '../pairBoard';
 import { insertSampleRide } from '../sampleRides';
 import type { Scenario } from './scenario';
 
-const DAY_MS = 86_400_000;
 const RIDE_INTERVAL_DAYS = 24;
 
 /** Pairs the board and stores rides in which its pack slowly loses capacity. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/device/durations';
 import type { LocationAccess } from '../../src/location/locationService.types';
 import type { DevContext } from '../devContext';
 import { pairBoard } from '../pairBoard';
@@ -132,7 +133,7 @@ const summaryScenarios = [
   }),
   createScenario('summary-recovered', async (context) => {
     await recordRide(context);
-    await context.relaunch(30 * 60_000);
+    await context.relaunch(30 * MINUTE_MS);
   }),
   createScenario('summary-vehicle', async (context) => {
     context.rider.setHasSignal(false);

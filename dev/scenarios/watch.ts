@@ -1,8 +1,7 @@
+import { HOUR_MS } from '../../src/device/durations';
 import { flushPromises } from '../fakes/fakeTime';
 import { generateWatchPayload } from '../generateWatchPayload';
 import type { Scenario } from './scenario';
-
-const HOUR_MS = 3_600_000;
 
 export const watchScenarios: Scenario[] = [
   {

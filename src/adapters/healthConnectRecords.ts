@@ -20,7 +20,7 @@ const MAX_SAMPLE_COUNT = 5000;
 const UNKNOWN_ALTITUDE_ACCURACY_M = 10_000;
 
 /** Keeps evenly spaced items, and always the item at `requiredIndex`. */
-function downsample<Item>(items: Item[], requiredIndex: number): Item[] {
+function downsampleItems<Item>(items: Item[], requiredIndex: number): Item[] {
   const stride = Math.ceil(items.length / (MAX_SAMPLE_COUNT - 1));
   return items.filter((_, index) => index % stride === 0 || index === requiredIndex);
 }
@@ -61,7 +61,7 @@ function toLocation(point: TrackPoint, geoidHeightM: number | null): RouteLocati
 
 export function toSessionRecord(workout: Workout): RecordOf<'ExerciseSession'> {
   const points = workout.route ?? [];
-  const route = downsample(points, points.length - 1).map((point) =>
+  const route = downsampleItems(points, points.length - 1).map((point) =>
     toLocation(point, workout.geoidHeightM),
   );
   return {
@@ -75,7 +75,7 @@ export function toSessionRecord(workout: Workout): RecordOf<'ExerciseSession'> {
 /** Health Connect derives the average and maximum speed from the samples. */
 function toSpeedSamples(speed: NonNullable<Workout['speed']>): RecordOf<'Speed'>['samples'] {
   const fastestIndex = speed.samples.findIndex(({ speedMps }) => speedMps === speed.maxSpeedMps);
-  return downsample(speed.samples, fastestIndex).map(({ timeMs, speedMps }) => ({
+  return downsampleItems(speed.samples, fastestIndex).map(({ timeMs, speedMps }) => ({
     time: new Date(timeMs).toISOString(),
     speed: { value: speedMps, unit: 'metersPerSecond' },
   }));

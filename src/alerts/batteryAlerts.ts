@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { formatRange, joinMeasurement } from '../format/measurements';
 import { getPackKey } from '../range/packSamples';
 import type { RangeService } from '../range/rangeService.types';
-import { getRangeM } from '../range/rangeTable';
+import { getRemainingRangeM } from '../range/rangeTable';
 import type { Recorder } from '../recording/recorder.types';
 import type { SettingsService } from '../settings/settingsService';
 import { createAlertLatch } from './alertLatch';
@@ -76,9 +76,8 @@ function createChargedDetector({ settings }: BatteryAlertSources): CrossingDetec
 
 function describeRemainingRange({ settings, board, range }: BatteryAlertSources): string {
   const { batteryPct, mode } = board.store.getState();
-  const { estimate } = range.store.getState();
-  if (batteryPct === null || mode === null || !estimate) return 'Range unknown.';
-  const rangeM = getRangeM(estimate.baseRangeM, batteryPct, mode);
+  const rangeM = getRemainingRangeM(range.store.getState().estimate, { batteryPct, mode });
+  if (rangeM === null) return 'Range unknown.';
   return `About ${joinMeasurement(formatRange(rangeM, settings.store.getState().units))} in ${mode}.`;
 }
 

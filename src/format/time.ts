@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '../device/durations';
 import { formatNumber, joinMeasurement, type Measurement } from './measurements';
 
 /** Returns a date whose UTC fields show the local time at `utcOffsetMin`. */
 export function getLocalDate(timeMs: number, utcOffsetMin: number): Date {
-  return new Date(timeMs + utcOffsetMin * 60_000);
+  return new Date(timeMs + utcOffsetMin * MINUTE_MS);
 }
 
 function padTwoDigits(value: number): string {

@@ -15,12 +15,3 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
   const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
-
-/** Moves `origin` on its tangent plane, which is accurate over the extent of a ride. */
-export function offsetCoordinate(origin: Coordinate, northM: number, eastM: number): Coordinate {
-  const metresPerDegree = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
-  return {
-    lat: origin.lat + northM / metresPerDegree,
-    lon: origin.lon + eastM / (metresPerDegree * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
-  };
-}

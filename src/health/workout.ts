@@ -1,5 +1,6 @@
 import type { WorkoutPart } from '../db/enums';
-import type { Ride, TrackPoint } from '../rides/ride';
+import { HOUR_MS } from '../device/durations';
+import { capSpeeds, type Ride, type TrackPoint } from '../rides/ride';
 
 interface WorkoutSpeed {
   avgSpeedMps: number;
@@ -31,7 +32,7 @@ export const MAX_WORKOUT_HOURS = 24;
  * sample above its `maximumAllowedDuration`, and the pending write would do so at every launch.
  */
 export function isTooLongForWorkout(ride: Pick<Ride, 'startedAtMs' | 'endedAtMs'>): boolean {
-  return ride.endedAtMs - ride.startedAtMs > MAX_WORKOUT_HOURS * 3_600_000;
+  return ride.endedAtMs - ride.startedAtMs > MAX_WORKOUT_HOURS * HOUR_MS;
 }
 
 export function buildWorkout(
@@ -61,11 +62,7 @@ export function buildWorkout(
     speed: keepIfPermitted('speed', {
       avgSpeedMps: ride.avgSpeedMps,
       maxSpeedMps: ride.maxSpeedMps,
-      // The ride's maximum excludes single-sample spikes, and the store must agree with it.
-      samples: route.map(({ timeMs, speedMps }) => ({
-        timeMs,
-        speedMps: Math.min(speedMps, ride.maxSpeedMps),
-      })),
+      samples: capSpeeds(route, ride.maxSpeedMps),
     }),
     route: keepIfPermitted('route', route),
   };

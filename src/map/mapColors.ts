@@ -1,4 +1,4 @@
-import type { MapScheme } from './routeMap.types';
+import type { ColorScheme } from '../ui/tokens';
 
 const DARK_COLORS = {
   land: '#141619',
@@ -20,7 +20,7 @@ const DARK_COLORS = {
 
 export type MapColors = typeof DARK_COLORS;
 
-export const MAP_COLORS: Record<MapScheme, MapColors> = {
+export const MAP_COLORS: Record<ColorScheme, MapColors> = {
   dark: DARK_COLORS,
   light: {
     land: '#EFEDE8',

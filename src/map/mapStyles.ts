@@ -3,9 +3,9 @@ import type {
   VectorSourceSpecification,
 } from '@maplibre/maplibre-react-native';
 
+import type { ColorScheme } from '../ui/tokens';
 import { createBaseLayers, TILE_SOURCE_ID } from './baseLayers';
 import { MAP_COLORS } from './mapColors';
-import type { MapScheme } from './routeMap.types';
 
 /** A server of vector tiles in the OpenMapTiles schema. */
 export interface TileService {
@@ -26,8 +26,8 @@ export const OPEN_FREE_MAP: TileService = {
 export const MAX_ZOOM = 18;
 
 /** The styles have an inline source and no sprite, so they load without a network. */
-export function createMapStyles(tileService: TileService): Record<MapScheme, StyleSpecification> {
-  function createStyle(scheme: MapScheme): StyleSpecification {
+export function createMapStyles(tileService: TileService): Record<ColorScheme, StyleSpecification> {
+  function createStyle(scheme: ColorScheme): StyleSpecification {
     return {
       version: 8,
       glyphs: tileService.glyphsUrl,

@@ -4,7 +4,7 @@ import type {
 } from '@maplibre/maplibre-react-native';
 import type { FeatureCollection } from 'geojson';
 
-export type MapScheme = 'light' | 'dark';
+import type { ColorScheme } from '../ui/tokens';
 
 export type LonLat = [lon: number, lat: number];
 
@@ -45,7 +45,7 @@ export interface MapIdleEvent extends MapViewport {
 
 /** The view fills its parent. `scheme`, `isInteractive` and the overlays' layers are fixed at mount. */
 export interface RouteMapProps {
-  scheme: MapScheme;
+  scheme: ColorScheme;
   /** Bottom to top. */
   overlays: MapOverlay[];
   /** The map moves whenever this changes. Null leaves it where the rider put it. */

@@ -24,3 +24,12 @@ export function getRatedBaseRangeM(batteryType: BatteryType, model: BoardModel |
 export function getRangeM(baseRangeM: number, batteryPct: number, mode: RideMode): number {
   return (batteryPct / 100) * baseRangeM * MODE_FACTORS[mode];
 }
+
+/** Returns null unless the estimate, the battery level and the mode are all known. */
+export function getRemainingRangeM(
+  estimate: { baseRangeM: number } | null,
+  { batteryPct, mode }: { batteryPct: number | null; mode: RideMode | null },
+): number | null {
+  if (!estimate || batteryPct === null || mode === null) return null;
+  return getRangeM(estimate.baseRangeM, batteryPct, mode);
+}

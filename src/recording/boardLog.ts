@@ -15,7 +15,7 @@ type BoardFields = Pick<
 >;
 
 /** `id` is null for a board that only the watch has paired. */
-type BoardIdentity = Pick<Board, 'serial' | 'batterySerial' | 'batteryType'> & {
+type LoggedBoard = Pick<Board, 'serial' | 'batterySerial' | 'batteryType'> & {
   id: string | null;
 };
 
@@ -24,7 +24,7 @@ export interface BoardSnapshot extends Pick<
   BoardState,
   'connection' | 'batteryPct' | 'isCharging' | 'mode' | 'speedMps'
 > {
-  board: BoardIdentity | null;
+  board: LoggedBoard | null;
 }
 
 interface BoardSample {
@@ -44,11 +44,11 @@ export function isBoardMoving({ connection, speedMps }: BoardSnapshot): boolean 
 }
 
 /** A board that is forgotten and paired again has a new ID and the same serial. */
-function isSameBoard({ boardId, boardSerial }: BoardFields, board: BoardIdentity): boolean {
+function isSameBoard({ boardId, boardSerial }: BoardFields, board: LoggedBoard): boolean {
   return boardSerial === null ? (boardId ?? board.id) === board.id : boardSerial === board.serial;
 }
 
-function isSamePack({ batterySerial, batteryType }: BoardFields, board: BoardIdentity): boolean {
+function isSamePack({ batterySerial, batteryType }: BoardFields, board: LoggedBoard): boolean {
   const isSameType = (batteryType ?? board.batteryType) === board.batteryType;
   return isSameType && (batterySerial ?? board.batterySerial) === board.batterySerial;
 }

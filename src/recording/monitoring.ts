@@ -1,5 +1,6 @@
 import type { Clock } from '../device/clock';
 import { createDeadlineSlot } from '../device/deadlineSlot';
+import { MINUTE_MS } from '../device/durations';
 
 interface MonitoringConditions {
   /** Auto-start is on and location access is granted. */
@@ -15,7 +16,7 @@ interface Monitoring {
   isActive(): boolean;
 }
 
-const IDLE_TIMEOUT_MS = 30 * 60_000;
+const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export function createMonitoring(clock: Clock, onTimeout: () => void): Monitoring {
   let isActive = false;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createDeadlineSlot } from '../device/deadlineSlot';
+import { MINUTE_MS } from '../device/durations';
 import type { AppLifecycle, SystemUi } from '../device/system';
 import { getSavedRideFields, type Ride, type TrackPoint } from '../rides/ride';
 import { isBoardMoving } from './boardLog';
@@ -40,7 +41,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
 
   function getRules(): MachineRules {
     const { autoEnd, autoEndMin } = settings.store.getState();
-    const autoEndTimeoutMs = autoEnd ? autoEndMin * 60_000 : null;
+    const autoEndTimeoutMs = autoEnd ? autoEndMin * MINUTE_MS : null;
     return { canAutoStart: monitoring.isActive(), autoEndTimeoutMs };
   }
 

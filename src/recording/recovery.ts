@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../device/durations';
 import type { RideRepository } from '../rides/rideRepository';
 import type { Settings } from '../settings/settingsService';
 import { createEndedRide, type RideWithTrack } from './endedRide';
@@ -22,7 +23,7 @@ export function restoreTimeline({ ride, points }: RideWithTrack): RideTimeline {
 
 function isResumable(timeline: RideTimeline, { settings, nowMs }: Dependencies): boolean {
   const lastActivityAtMs = Math.max(getLastActivityAtMs(timeline), timeline.lastMovementAtMs);
-  return isPaused(timeline.pauses) || nowMs - lastActivityAtMs <= settings.autoEndMin * 60_000;
+  return isPaused(timeline.pauses) || nowMs - lastActivityAtMs <= settings.autoEndMin * MINUTE_MS;
 }
 
 /** Ends the rides that a crash interrupted too long ago. Returns the one to continue, if any. */

@@ -66,3 +66,10 @@ export function getDurationSec(ride: Pick<Ride, 'startedAtMs' | 'pauses'>, timeM
   }
   return Math.max(0, Math.round((timeMs - ride.startedAtMs - pausedMs) / 1000));
 }
+
+/** `maxSpeedMps` excludes single-sample spikes, so a displayed or shared speed must not exceed it. */
+export function capSpeeds(points: TrackPoint[], maxSpeedMps: number): TrackPoint[] {
+  return points.map((point) =>
+    point.speedMps > maxSpeedMps ? { ...point, speedMps: maxSpeedMps } : point,
+  );
+}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Text, type Tone } from './Text';
@@ -17,7 +17,6 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
   /** `surface` on a screen's background, `surfaceRaised` on a card or sheet, `floating` over content. */
   fill?: 'surface' | 'surfaceRaised' | 'floating';
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A message that stays while its cause lasts. Its title is announced when it appears. */
@@ -28,7 +27,6 @@ export function Notice({
   tone = 'warning',
   action,
   fill = 'surface',
-  style,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -39,7 +37,6 @@ export function Notice({
         styles.notice,
         { backgroundColor: colors[fill] },
         fill === 'floating' && styles.floating,
-        style,
       ]}
     >
       {!isLargeText && <Icon size={20} color={colors[tone]} />}

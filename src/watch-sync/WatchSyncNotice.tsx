@@ -1,6 +1,5 @@
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../ServicesContext';
@@ -15,7 +14,7 @@ const MESSAGES: Record<WatchSyncFailure, string> = {
 };
 
 /** Says why a ride from the watch is missing from History. Renders nothing otherwise. */
-export function WatchSyncNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function WatchSyncNotice(): ReactElement | null {
   const { watchSync } = useServices();
   const failure = useStore(watchSync.store, (state) => state.failure);
   if (!failure) return null;
@@ -29,7 +28,6 @@ export function WatchSyncNotice({ style }: { style?: StyleProp<ViewStyle> }): Re
         label: failure === 'storage' ? 'Try again' : 'Dismiss',
         onPress: watchSync.retryImport,
       }}
-      style={style}
     />
   );
 }

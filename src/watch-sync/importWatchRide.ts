@@ -34,7 +34,7 @@ function insertWatchRide(dependencies: ImportDependencies, payload: WatchPayload
   const boardFields = getBoardFields({ ride, points }, payload.boardReadings);
   const { boardSerial } = boardFields;
   const boardId = boardSerial === null ? null : (board.findBoardBySerial(boardSerial)?.id ?? null);
-  // The rider chose Save on the watch, so even a short ride is not questioned again.
+  // The rider chose Save on the watch, so even a short ride gets no discardReason.
   const decision: RideChanges = isProbableDuplicate(database, ride)
     ? { state: 'ended', discardReason: 'duplicate' }
     : { ...getSavedRideFields(healthOn), discardReason: null };

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createPairedApp, getBoardState, listOperations } from '../board/boardSupport';
-import { pressButton, travelDistance } from '../ride-screen/rideScreenSupport';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { travelDistance } from '../ride-screen/rideScreenSupport';
+import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 
 test('choosing Pro selects its chip after confirmation and lowers the range by the factor ratio', async () => {
   const app = await createPairedApp({ mode: 'Eco', pack: 'Extended', batteryPct: 100 });

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, startRide, travelDistance } from '../ride-screen/rideScreenSupport';
+import { startRide, travelDistance } from '../ride-screen/rideScreenSupport';
+import { pressButton } from '../support/renderApp';
 
 test('with Health denied, the ride is saved with the status denied and a warning shows', async () => {
   const app = await startRide({ healthOn: true });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton, startRide, travelDistance } from '../ride-screen/rideScreenSupport';
+import { startRide, travelDistance } from '../ride-screen/rideScreenSupport';
+import { pressButton } from '../support/renderApp';
 
 test('a manual ride of 200 m appears in History with its distance', async () => {
   const app = await startRide();

@@ -4,6 +4,6 @@ export async function reportBatteryLevels(app, levelsPct) {
   for (const batteryPct of levelsPct) await updateBoard(app, { batteryPct });
 }
 
-export function getTitles({ fakes }) {
+export function listAlertTitles({ fakes }) {
   return fakes.notifier.shownAlerts.map(({ title }) => title);
 }

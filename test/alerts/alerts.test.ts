@@ -4,21 +4,21 @@ import {
   createAppWithBoard,
   saveRide,
   startRide,
-  travel,
+  travelDistance,
   updateBoard,
 } from '../support/rideWithBoard';
-import { getTitles, reportBatteryLevels } from './alertSupport';
+import { listAlertTitles, reportBatteryLevels } from './alertSupport';
 
 describe('return range', () => {
-  async function rideAway(settings) {
+  async function createAppFarFromStart(settings) {
     const app = await createAppWithBoard({ batteryPct: 20, mode: 'Pro' }, settings);
     await startRide(app);
-    travel(app, 3400);
+    travelDistance(app, 3400);
     return app;
   }
 
   test('names the mode that makes it back', async () => {
-    const app = await rideAway({ roundTrip: true });
+    const app = await createAppFarFromStart({ roundTrip: true });
 
     expect(app.fakes.notifier.shownAlerts[0].message).toBe(
       "It's about 3.3 km. Expert will make it.",
@@ -26,60 +26,60 @@ describe('return range', () => {
   });
 
   test('alerts once while the percentage fluctuates', async () => {
-    const app = await rideAway({ roundTrip: true });
+    const app = await createAppFarFromStart({ roundTrip: true });
     await reportBatteryLevels(app, [25, 19, 24, 18]);
 
-    expect(getTitles(app)).toEqual(['Time to head back']);
+    expect(listAlertTitles(app)).toEqual(['Time to head back']);
   });
 
   test('does not alert again after a reconnection', async () => {
-    const app = await rideAway({ roundTrip: true });
+    const app = await createAppFarFromStart({ roundTrip: true });
     await updateBoard(app, { isPoweredOn: false });
     await updateBoard(app, { isPoweredOn: true });
 
-    expect(getTitles(app)).toEqual(['Time to head back']);
+    expect(listAlertTitles(app)).toEqual(['Time to head back']);
   });
 
   test('does not alert again after a relaunch', async () => {
-    const app = await rideAway({ roundTrip: true });
+    const app = await createAppFarFromStart({ roundTrip: true });
     await app.relaunch();
-    travel(app, 100);
+    travelDistance(app, 100);
 
-    expect(getTitles(app)).toEqual(['Time to head back']);
+    expect(listAlertTitles(app)).toEqual(['Time to head back']);
   });
 
   test('does not alert again when an ended ride is resumed', async () => {
-    const app = await rideAway({ roundTrip: true });
+    const app = await createAppFarFromStart({ roundTrip: true });
     app.services.recorder.endRide();
     app.services.recorder.resumeEndedRide();
-    travel(app, 100);
+    travelDistance(app, 100);
 
-    expect(getTitles(app)).toEqual(['Time to head back']);
+    expect(listAlertTitles(app)).toEqual(['Time to head back']);
   });
 
   test('alerts again after the margin has recovered', async () => {
-    const app = await rideAway({ roundTrip: true, lowBatteryAlert: false });
+    const app = await createAppFarFromStart({ roundTrip: true, lowBatteryAlert: false });
     await reportBatteryLevels(app, [80, 19]);
 
-    expect(getTitles(app)).toEqual(['Time to head back', 'Time to head back']);
+    expect(listAlertTitles(app)).toEqual(['Time to head back', 'Time to head back']);
   });
 
   test('alerts once while the rider crosses the walking distance repeatedly', async () => {
     const app = await createAppWithBoard({ batteryPct: 1 }, { roundTrip: true });
     await startRide(app);
-    travel(app, 350);
-    travel(app, 150, 180);
-    travel(app, 150);
+    travelDistance(app, 350);
+    travelDistance(app, 150, 180);
+    travelDistance(app, 150);
 
-    expect(getTitles(app)).toHaveLength(1);
+    expect(listAlertTitles(app)).toHaveLength(1);
   });
 
   test('does not alert with Round trip off', async () => {
-    expect(getTitles(await rideAway({}))).toEqual([]);
+    expect(listAlertTitles(await createAppFarFromStart({}))).toEqual([]);
   });
 
   test('clears the warning when the ride ends', async () => {
-    const app = await rideAway({ roundTrip: true });
+    const app = await createAppFarFromStart({ roundTrip: true });
     saveRide(app);
 
     expect(app.services.roundTrip.store.getState().warning).toBeNull();
@@ -90,7 +90,7 @@ describe('ride ended', () => {
   async function createMovingRide() {
     const app = await createAppWithBoard({}, { autoEnd: true, autoEndMin: 1 });
     await startRide(app);
-    travel(app, 1000);
+    travelDistance(app, 1000);
     return app;
   }
 
@@ -98,14 +98,14 @@ describe('ride ended', () => {
     const app = await createMovingRide();
     app.fakes.locationSource.emitStationaryFixes({ durationSec: 70 });
 
-    expect(getTitles(app)).toEqual(['Ride ended']);
+    expect(listAlertTitles(app)).toEqual(['Ride ended']);
   });
 
   test('does not alert when the rider ends a ride', async () => {
     const app = await createMovingRide();
     app.services.recorder.endRide();
 
-    expect(getTitles(app)).toEqual([]);
+    expect(listAlertTitles(app)).toEqual([]);
   });
 });
 

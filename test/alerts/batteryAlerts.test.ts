@@ -1,20 +1,20 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
 import { createAppWithBoard, startRide, updateBoard } from '../support/rideWithBoard';
-import { getTitles, reportBatteryLevels } from './alertSupport';
+import { listAlertTitles, reportBatteryLevels } from './alertSupport';
 
 describe('low battery', () => {
   test('alerts once at each level while the percentage fluctuates', async () => {
     const app = await createAppWithBoard({ batteryPct: 25 });
     await reportBatteryLevels(app, [20, 24, 19, 22, 15, 10, 14, 9, 11, 5]);
 
-    expect(getTitles(app)).toEqual(['Battery at 20 %', 'Battery at 10 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 20 %', 'Battery at 10 %']);
   });
 
   test('alerts once for a drop past both levels', async () => {
     const app = await createAppWithBoard({ batteryPct: 25 });
     await reportBatteryLevels(app, [9, 8]);
 
-    expect(getTitles(app)).toEqual(['Battery at 9 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 9 %']);
   });
 
   test('alerts again after a charge', async () => {
@@ -24,11 +24,11 @@ describe('low battery', () => {
     await updateBoard(app, { isCharging: false });
     await reportBatteryLevels(app, [19]);
 
-    expect(getTitles(app)).toEqual(['Battery at 20 %', 'Battery at 19 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 20 %', 'Battery at 19 %']);
   });
 
   test('does not alert for a board that connects below the level', async () => {
-    expect(getTitles(await createAppWithBoard({ batteryPct: 15 }))).toEqual([]);
+    expect(listAlertTitles(await createAppWithBoard({ batteryPct: 15 }))).toEqual([]);
   });
 
   test('alerts for a level that was crossed while the board was lost', async () => {
@@ -37,7 +37,7 @@ describe('low battery', () => {
     await updateBoard(app, { isPoweredOn: true, batteryPct: 18 });
     await app.fakes.time.advanceAsync(6000);
 
-    expect(getTitles(app)).toEqual(['Battery at 18 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 18 %']);
   });
 
   test('does not alert again after a reconnection', async () => {
@@ -47,7 +47,7 @@ describe('low battery', () => {
     await updateBoard(app, { isPoweredOn: true, batteryPct: 23 });
     await reportBatteryLevels(app, [19]);
 
-    expect(getTitles(app)).toEqual(['Battery at 20 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 20 %']);
   });
 
   test('does not alert again after a relaunch during a ride', async () => {
@@ -57,7 +57,7 @@ describe('low battery', () => {
     await app.relaunch();
     await reportBatteryLevels(app, [23, 19]);
 
-    expect(getTitles(app)).toEqual(['Battery at 20 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 20 %']);
   });
 
   test('alerts for a level that was crossed between a crash and the resumed ride', async () => {
@@ -68,7 +68,7 @@ describe('low battery', () => {
     await app.relaunch();
     await flushPromises();
 
-    expect(getTitles(app)).toEqual(['Battery at 18 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 18 %']);
   });
 
   test('alerts once while storage fails', async () => {
@@ -77,7 +77,7 @@ describe('low battery', () => {
     app.setIsStorageFailing(true);
     await reportBatteryLevels(app, [20, 23, 19]);
 
-    expect(getTitles(app)).toEqual(['Battery at 20 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 20 %']);
   });
 
   test('alerts again for another pack', async () => {
@@ -87,7 +87,7 @@ describe('low battery', () => {
     await updateBoard(app, { isPoweredOn: true, batterySerial: 'AAAAAAAA', batteryPct: 23 });
     await reportBatteryLevels(app, [19]);
 
-    expect(getTitles(app)).toEqual(['Battery at 20 %', 'Battery at 19 %']);
+    expect(listAlertTitles(app)).toEqual(['Battery at 20 %', 'Battery at 19 %']);
   });
 
   test('plays a haptic when notifications are denied', async () => {
@@ -105,7 +105,7 @@ describe('low battery', () => {
     );
     await reportBatteryLevels(app, [20]);
 
-    expect(getTitles(app)).toEqual([]);
+    expect(listAlertTitles(app)).toEqual([]);
   });
 });
 
@@ -116,7 +116,7 @@ describe('charged', () => {
     const app = await createAppWithBoard({ batteryPct: 78, isCharging: true }, settings);
     await reportBatteryLevels(app, [79, 80, 79, 80, 81]);
 
-    expect(getTitles(app)).toEqual(['Charged to 80 %']);
+    expect(listAlertTitles(app)).toEqual(['Charged to 80 %']);
   });
 
   test('alerts at a level that was chosen one point below it', async () => {
@@ -124,13 +124,13 @@ describe('charged', () => {
     app.services.settings.updateSettings({ chargedAlertPct: 85 });
     await reportBatteryLevels(app, [85]);
 
-    expect(getTitles(app)).toEqual(['Charged to 85 %']);
+    expect(listAlertTitles(app)).toEqual(['Charged to 85 %']);
   });
 
   test('does not alert when braking raises the level', async () => {
     const app = await createAppWithBoard({ batteryPct: 78 }, settings);
     await reportBatteryLevels(app, [80]);
 
-    expect(getTitles(app)).toEqual([]);
+    expect(listAlertTitles(app)).toEqual([]);
   });
 });

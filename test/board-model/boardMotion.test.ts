@@ -12,7 +12,7 @@ import {
 
 const NO_VELOCITY = { x: 0, y: 0 };
 
-function advanceFor(motion: BoardMotion, durationSec: number, frameRateHz = 60) {
+function advanceFrames(motion: BoardMotion, durationSec: number, frameRateHz = 60) {
   let current = motion;
   for (let frame = 0; frame < durationSec * frameRateHz; frame++) {
     current = advanceMotion(current, 1 / frameRateHz);
@@ -33,7 +33,7 @@ test('a held board does not move', () => {
 test('a released board keeps turning in the direction of the drag', () => {
   const released = releaseBoard(INITIAL_MOTION, { x: -400, y: 0 });
 
-  expect(advanceFor(released, 1).yawRad).toBeLessThan(INITIAL_MOTION.yawRad - 1);
+  expect(advanceFrames(released, 1).yawRad).toBeLessThan(INITIAL_MOTION.yawRad - 1);
 });
 
 test('a new drag stops the inertia', () => {
@@ -46,7 +46,7 @@ test('any drag comes to rest within 3 s, level on its top or its underside', () 
   const component = fc.integer({ min: -20_000, max: 20_000 });
   const vector = fc.record({ x: component, y: component });
   const property = fc.property(vector, vector, (change, velocity) => {
-    const motion = advanceFor(releaseBoard(dragBoard(INITIAL_MOTION, change), velocity), 3);
+    const motion = advanceFrames(releaseBoard(dragBoard(INITIAL_MOTION, change), velocity), 3);
 
     expect(advanceMotion(motion, 1 / 60)).toBe(motion);
     expect(Math.sin(motion.rollRad)).toBeCloseTo(0);
@@ -58,7 +58,7 @@ test('any drag comes to rest within 3 s, level on its top or its underside', () 
 test('the resting yaw does not depend on the frame rate', () => {
   const released = releaseBoard(INITIAL_MOTION, { x: 600, y: 0 });
 
-  expect(advanceFor(released, 3, 120).yawRad).toBeCloseTo(advanceFor(released, 3, 30).yawRad);
+  expect(advanceFrames(released, 3, 120).yawRad).toBeCloseTo(advanceFrames(released, 3, 30).yawRad);
 });
 
 test('the first frame after a long rest does not skip the animation', () => {

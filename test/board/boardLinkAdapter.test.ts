@@ -21,7 +21,7 @@ function emitState(state) {
   [...stateListeners].forEach((listener) => listener(state));
 }
 
-function useAndroid(apiLevel, isGranted) {
+function emulateAndroid(apiLevel, isGranted) {
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
@@ -93,14 +93,14 @@ describe('access', () => {
     [31, ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']],
     [30, ['android.permission.ACCESS_FINE_LOCATION']],
   ])('requests the permissions of Android API level %i', async (apiLevel, expectedPermissions) => {
-    useAndroid(apiLevel, true);
+    emulateAndroid(apiLevel, true);
     await createBoardLink().requestAccess();
 
     expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledWith(expectedPermissions);
   });
 
   test('reports a missing Android permission although the radio is on', async () => {
-    useAndroid(34, false);
+    emulateAndroid(34, false);
 
     expect(await createBoardLink().getAccess()).toBe('denied');
   });

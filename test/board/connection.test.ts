@@ -1,12 +1,7 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
+import { returnToForeground } from '../../dev/returnToForeground';
 import { createTestApp } from '../support/createTestApp';
 import { createPairedApp, getBoardState, listOperations } from './boardSupport';
-
-async function returnToForeground({ fakes }) {
-  fakes.lifecycle.setIsForeground(false);
-  fakes.lifecycle.setIsForeground(true);
-  await flushPromises();
-}
 
 async function createAppWithLostBoard() {
   const app = await createPairedApp();

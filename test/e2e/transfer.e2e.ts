@@ -2,21 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Page } from 'playwright-core';
 
-import { pressSimulatorControl, setUpPreview } from './setUpPreview';
+import { pressButton, pressSimulatorControl, setUpPreview, skipOnboarding } from './setUpPreview';
 
 const preview = setUpPreview();
 
-const ONBOARDING_STEP_COUNT = 3;
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function skipOnboardingAndOpenSettings(page: Page) {
-  for (let step = 1; step <= ONBOARDING_STEP_COUNT; step += 1) {
-    await page.getByLabel(`Step ${step} of ${ONBOARDING_STEP_COUNT}`).waitFor();
-    await pressButton(page, 'Skip for now');
-  }
+  await skipOnboarding(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
 }
 

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { returnToForeground } from '../../dev/returnToForeground';
 import { createTestApp, type TestApp } from '../support/createTestApp';
-import { advanceTime, renderApp } from '../support/renderApp';
-import { createLoggingApp, FIVE_DAY_RIDE, returnToForeground, saveRide } from './healthSupport';
-
-async function pressControl(app: TestApp, role: 'button' | 'switch', name: string) {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(app, 0);
-}
+import { advanceTime, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { createLoggingApp, FIVE_DAY_RIDE, insertAndSaveRide } from './healthSupport';
 
 async function openSavedRide(app: TestApp) {
-  await saveRide(app);
+  await insertAndSaveRide(app);
   await renderApp(app, '/rides/ride-1');
 }
 
@@ -26,12 +22,16 @@ describe('Ride Detail', () => {
     expect(screen.getByText('Saved to Health')).toBeOnTheScreen();
   });
 
-  test('names what a workout lacks, and saves again without a duplicate', async () => {
+  test('names what a workout lacks', async () => {
+    await openSavedRide(await createLoggingApp('partial'));
+
+    expect(screen.getByText(/^Without calories and route,/)).toBeOnTheScreen();
+  });
+
+  test('saves a partial workout again without a duplicate', async () => {
     const app = await createLoggingApp('partial');
     await openSavedRide(app);
-    expect(screen.getByText(/^Without calories and route,/)).toBeOnTheScreen();
-
-    await pressControl(app, 'button', 'Save again');
+    await pressButton('Save again');
 
     expect(app.fakes.healthSink.getWriteCount()).toBe(2);
     expect(app.fakes.healthSink.getWorkouts()).toHaveLength(1);
@@ -44,7 +44,7 @@ describe('Ride Detail', () => {
     expect(screen.getByText("Couldn't save to Health")).toBeOnTheScreen();
 
     app.fakes.healthSink.setIsFailing(false);
-    await pressControl(app, 'button', 'Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('Saved to Health')).toBeOnTheScreen();
   });
@@ -52,14 +52,14 @@ describe('Ride Detail', () => {
   test('links a denied workout to the health permissions', async () => {
     const app = await createLoggingApp('denied');
     await openSavedRide(app);
-    await pressControl(app, 'button', 'Open Health');
+    await pressButton('Open Health');
 
     expect(app.fakes.healthSink.getSettingsOpenCount()).toBe(1);
   });
 
   test('says that a ride is too long for a workout, and offers no retry', async () => {
     const app = await createLoggingApp();
-    await saveRide(app, FIVE_DAY_RIDE);
+    await insertAndSaveRide(app, FIVE_DAY_RIDE);
     await renderApp(app, '/rides/ride-1');
 
     expect(screen.getByText(/can't span more than 24 hours/)).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('Ride Detail', () => {
     const app = await createTestApp();
     await openSavedRide(app);
     await act(() => app.services.health.enableLogging());
-    await pressControl(app, 'button', 'Save to Health');
+    await pressButton('Save to Health');
 
     expect(screen.getByText('Saved to Health')).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('the Health logging switch', () => {
   test('requests permission when switched on', async () => {
     const app = await createTestApp();
     await renderApp(app, '/settings');
-    await pressControl(app, 'switch', 'Health logging');
+    await pressControl('switch', 'Health logging');
 
     expect(app.fakes.healthSink.getRequestCount()).toBe(1);
     expect(screen.getByRole('switch', { name: 'Health logging' })).toBeChecked();

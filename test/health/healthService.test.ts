@@ -1,4 +1,5 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
+import { returnToForeground } from '../../dev/returnToForeground';
 import { buildRide, buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 import {
@@ -6,14 +7,13 @@ import {
   FIVE_DAY_RIDE,
   getRide,
   retryWorkout,
-  returnToForeground,
-  saveRide,
+  insertAndSaveRide,
 } from './healthSupport';
 
 describe('saving a ride', () => {
   test('writes a workout with its figures and route', async () => {
     const app = await createLoggingApp();
-    await saveRide(app);
+    await insertAndSaveRide(app);
 
     expect(app.fakes.healthSink.getWorkouts()).toMatchObject([
       {
@@ -29,7 +29,7 @@ describe('saving a ride', () => {
 
   test('stores the status and the workout ID', async () => {
     const app = await createLoggingApp();
-    await saveRide(app);
+    await insertAndSaveRide(app);
 
     expect(getRide(app)).toMatchObject({
       healthStatus: 'synced',
@@ -39,7 +39,7 @@ describe('saving a ride', () => {
 
   test('writes each of two rides saved together once', async () => {
     const app = await createLoggingApp();
-    await Promise.all([saveRide(app), saveRide(app, { id: 'ride-2' })]);
+    await Promise.all([insertAndSaveRide(app), insertAndSaveRide(app, { id: 'ride-2' })]);
 
     expect(app.fakes.healthSink.getWorkouts()).toHaveLength(2);
     expect(app.fakes.healthSink.getWriteCount()).toBe(2);
@@ -47,7 +47,7 @@ describe('saving a ride', () => {
 
   test('shows no permission prompt', async () => {
     const app = await createTestApp({ settings: { healthOn: true } });
-    await saveRide(app);
+    await insertAndSaveRide(app);
 
     expect(app.fakes.healthSink.getRequestCount()).toBe(0);
   });
@@ -55,7 +55,7 @@ describe('saving a ride', () => {
 
 test('a ride that spans more than 24 hours never reaches the health store', async () => {
   const app = await createLoggingApp();
-  await saveRide(app, FIVE_DAY_RIDE);
+  await insertAndSaveRide(app, FIVE_DAY_RIDE);
 
   expect(app.fakes.healthSink.getWriteCount()).toBe(0);
   expect(getRide(app).healthStatus).toBe('failed');
@@ -65,7 +65,7 @@ describe('with logging off', () => {
   test('nothing is written or requested', async () => {
     const app = await createTestApp();
     app.fakes.healthSink.setAccess('granted');
-    await saveRide(app);
+    await insertAndSaveRide(app);
     await returnToForeground(app);
     await retryWorkout(app);
 
@@ -77,7 +77,7 @@ describe('with logging off', () => {
   test('a ride that was still pending is not written', async () => {
     const app = await createLoggingApp();
     app.fakes.healthSink.setIsLocked(true);
-    await saveRide(app);
+    await insertAndSaveRide(app);
     app.fakes.healthSink.setIsLocked(false);
     app.services.settings.updateSettings({ healthOn: false });
     await returnToForeground(app);
@@ -88,7 +88,7 @@ describe('with logging off', () => {
 
   test('switching it on does not write earlier rides', async () => {
     const app = await createTestApp();
-    await saveRide(app);
+    await insertAndSaveRide(app);
     await app.services.health.enableLogging();
     await returnToForeground(app);
 
@@ -115,7 +115,7 @@ describe('permission', () => {
 
   test('given in the system settings writes the denied rides on return', async () => {
     const app = await createLoggingApp('denied');
-    await saveRide(app);
+    await insertAndSaveRide(app);
     expect(getRide(app).healthStatus).toBe('denied');
 
     app.fakes.healthSink.setAccess('granted');
@@ -126,7 +126,7 @@ describe('permission', () => {
 
   test('for some parts writes those and records the omissions', async () => {
     const app = await createLoggingApp('partial');
-    await saveRide(app);
+    await insertAndSaveRide(app);
 
     expect(app.fakes.healthSink.getWorkouts()).toMatchObject([
       { distanceM: 5000, energyKcal: null, route: null },
@@ -139,7 +139,7 @@ describe('permission', () => {
 
   test('for the omitted parts lets a retry complete the same workout', async () => {
     const app = await createLoggingApp('partial');
-    await saveRide(app);
+    await insertAndSaveRide(app);
     app.fakes.healthSink.setAccess('granted');
     await retryWorkout(app);
 
@@ -152,7 +152,7 @@ describe('an interrupted write', () => {
   test('is marked failed and succeeds on retry', async () => {
     const app = await createLoggingApp();
     app.fakes.healthSink.setIsFailing(true);
-    await saveRide(app);
+    await insertAndSaveRide(app);
     expect(getRide(app).healthStatus).toBe('failed');
 
     app.fakes.healthSink.setIsFailing(false);
@@ -164,7 +164,7 @@ describe('an interrupted write', () => {
   test('stays pending while the phone is locked and resumes at the next foreground', async () => {
     const app = await createLoggingApp();
     app.fakes.healthSink.setIsLocked(true);
-    await saveRide(app);
+    await insertAndSaveRide(app);
     expect(getRide(app).healthStatus).toBe('pending');
 
     app.fakes.healthSink.setIsLocked(false);
@@ -176,7 +176,7 @@ describe('an interrupted write', () => {
   test('leaves one workout when the process dies before the status is stored', async () => {
     const app = await createLoggingApp();
     app.fakes.healthSink.setWriteDelayMs(1000);
-    await saveRide(app);
+    await insertAndSaveRide(app);
     await app.relaunch();
     await app.fakes.time.advanceAsync(1000);
 
@@ -189,7 +189,7 @@ describe('an interrupted write', () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
     const app = await createLoggingApp();
     app.fakes.healthSink.setWriteDelayMs(1000);
-    await saveRide(app);
+    await insertAndSaveRide(app);
     app.setIsStorageFailing(true);
     await app.fakes.time.advanceAsync(5000);
     expect(getRide(app).healthStatus).toBe('pending');
@@ -207,8 +207,8 @@ describe('deleting a ride', () => {
   test('during its write does not restore it or block the next ride', async () => {
     const app = await createLoggingApp();
     app.fakes.healthSink.setWriteDelayMs(1000);
-    await saveRide(app);
-    await saveRide(app, { id: 'ride-2' });
+    await insertAndSaveRide(app);
+    await insertAndSaveRide(app, { id: 'ride-2' });
     app.services.rides.deleteRide('ride-1');
     await app.fakes.time.advanceAsync(2000);
 
@@ -227,7 +227,7 @@ describe('deleting a ride', () => {
 
   test('keeps its workout', async () => {
     const app = await createLoggingApp();
-    await saveRide(app);
+    await insertAndSaveRide(app);
     app.services.rides.deleteRide('ride-1');
     await flushPromises();
 

@@ -15,7 +15,7 @@ export async function createLoggingApp(access: FakeHealthAccess = 'granted') {
 }
 
 /** Saves an ended ride as the summary sheet does. */
-export async function saveRide({ services }: TestApp, changes: Partial<Ride> = {}) {
+export async function insertAndSaveRide({ services }: TestApp, changes: Partial<Ride> = {}) {
   const ride = buildRide({ state: 'ended', ...changes });
   services.rides.insertRide(ride, buildTrackPoints(3));
   services.recorder.saveRide(ride.id);
@@ -28,12 +28,6 @@ export function getRide({ services }: TestApp, rideId = 'ride-1') {
 
 export async function retryWorkout({ services }: TestApp) {
   await services.health.retryWorkout('ride-1');
-  await flushPromises();
-}
-
-export async function returnToForeground({ fakes }: TestApp) {
-  fakes.lifecycle.setIsForeground(false);
-  fakes.lifecycle.setIsForeground(true);
   await flushPromises();
 }
 

@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '../../src/device/durations';
 import {
   buildFix,
   buildFixes,
   createRecordingApp,
   getOnlyRide,
   getStoredPoints,
-  MINUTE_MS,
   START_TIME_MS,
 } from '../recording/recordingSupport';
 

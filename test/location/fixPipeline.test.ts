@@ -138,7 +138,7 @@ describe('speed', () => {
     expect(getSpeeds(fixes)[6]).toBeCloseTo(5);
   });
 
-  test('believes a reported 0 directly after a stop', () => {
+  test('accepts a reported 0 directly after a stop', () => {
     const fixes = [...buildFixes(10, 5), buildFix(11, 52, { speedMps: 0 })];
 
     expect(getSpeeds(fixes).at(-1)).toBe(0);

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { returnToForeground } from '../../dev/returnToForeground';
 import { createTestApp, type TestApp } from '../support/createTestApp';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const BOARD_SCREEN_TEXT = 'Scan for board';
 
@@ -12,12 +13,6 @@ function createFreshInstall() {
 
 async function pressButtons(...names: string[]) {
   for (const name of names) await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function returnFromSystemSettings(app: TestApp) {
-  await act(() => app.fakes.lifecycle.setIsForeground(false));
-  await act(() => app.fakes.lifecycle.setIsForeground(true));
-  await advanceTime(app, 0);
 }
 
 const STEPS = [
@@ -82,7 +77,7 @@ describe.each(STEPS)('the $name card', (step) => {
     const app = await renderRefusedStep();
 
     await act(() => step.grantAccess(app));
-    await returnFromSystemSettings(app);
+    await act(() => returnToForeground(app));
 
     expect(await screen.findByText(`${step.name} is allowed`)).toBeOnTheScreen();
   });

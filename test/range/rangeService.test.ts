@@ -4,7 +4,7 @@ import {
   createAppWithBoard,
   saveRide,
   startRide,
-  travel,
+  travelDistance,
   updateBoard,
 } from '../support/rideWithBoard';
 
@@ -39,7 +39,7 @@ test('learns from rides that were recorded with the board', async () => {
   const app = await createAppWithBoard({ batteryPct: 90 });
   for (const batteryPct of [80, 70, 60]) {
     await startRide(app);
-    travel(app, 1500);
+    travelDistance(app, 1500);
     await updateBoard(app, { batteryPct });
     saveRide(app);
   }

@@ -1,17 +1,17 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
-import { offsetCoordinate } from '../../src/geo/geometry';
+import { offsetCoordinate } from '../../dev/offsetCoordinate';
 import { createRangeSample, getFullChargeRangeM } from '../../src/range/learnedRange';
 import {
   createAppWithBoard,
   saveRide,
   startRide,
-  travel,
+  travelDistance,
   updateBoard,
 } from '../support/rideWithBoard';
 
 /** Rides 1,500 m on 10 % of the pack, which is a full-charge range of 15 km. */
 async function rideLeg(app) {
-  travel(app, 1500);
+  travelDistance(app, 1500);
   const { batteryPct } = app.fakes.boardLink.board.store.getState();
   await updateBoard(app, { batteryPct: batteryPct - 10 });
 }
@@ -30,20 +30,20 @@ const INTERRUPTIONS = {
   },
   'a pause': async (app) => {
     app.services.recorder.pauseRide();
-    travel(app, 1000);
+    travelDistance(app, 1000);
     await updateBoard(app, { batteryPct: 50 });
     app.services.recorder.resumeRide();
   },
   'a disconnection': async (app) => {
     await updateBoard(app, { isPoweredOn: false });
-    travel(app, 1000);
+    travelDistance(app, 1000);
     await updateBoard(app, { isPoweredOn: true, batteryPct: 50 });
     await app.fakes.time.advanceAsync(5000);
   },
   'a swap to another pack': async (app) => {
     await updateBoard(app, { isPoweredOn: false });
     await updateBoard(app, { isPoweredOn: true, batterySerial: 'AAAAAAAA', batteryPct: 100 });
-    travel(app, 1000);
+    travelDistance(app, 1000);
   },
   'a signal gap': async (app) => {
     travelWithoutSignal(app);
@@ -56,7 +56,7 @@ const INTERRUPTIONS = {
     await app.fakes.time.advanceAsync(5000);
   },
   'a crash': async (app) => {
-    travel(app, 100);
+    travelDistance(app, 100);
     app.fakes.boardLink.killProcess();
     travelWithoutSignal(app);
     await updateBoard(app, { batteryPct: 73 });

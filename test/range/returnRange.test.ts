@@ -1,4 +1,4 @@
-import { offsetCoordinate } from '../../src/geo/geometry';
+import { offsetCoordinate } from '../../dev/offsetCoordinate';
 import { getReturnDistanceM, getReturnWarning } from '../../src/range/returnRange';
 
 const START = { lat: 47, lon: 11 };

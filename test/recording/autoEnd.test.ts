@@ -1,11 +1,11 @@
+import { offsetCoordinate } from '../../dev/offsetCoordinate';
 import { pairBoard } from '../../dev/pairBoard';
 import { flushPromises } from '../../dev/fakes/fakeTime';
-import { offsetCoordinate } from '../../src/geo/geometry';
+import { MINUTE_MS } from '../../src/device/durations';
 import {
   createRecordingApp,
   getOnlyRide,
   getStoredPoints,
-  MINUTE_MS,
   START_TIME_MS,
 } from './recordingSupport';
 

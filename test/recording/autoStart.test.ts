@@ -1,12 +1,12 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
 import { pairBoard } from '../../dev/pairBoard';
+import { MINUTE_MS } from '../../src/device/durations';
 import { createTestApp } from '../support/createTestApp';
 import {
   createIdleApp,
   getOnlyRide,
   getStoredPoints,
   listRides,
-  MINUTE_MS,
   START_TIME_MS,
 } from './recordingSupport';
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/device/durations';
 import { buildRide } from '../support/buildRide';
 import {
   createIdleApp,
@@ -5,7 +6,6 @@ import {
   getOnlyRide,
   getStoredPoints,
   listRides,
-  MINUTE_MS,
 } from './recordingSupport';
 
 async function createEndedApp(settings = {}) {
@@ -92,7 +92,7 @@ describe('summary', () => {
     expect(listRides(app)).toEqual([]);
   });
 
-  test('Discard leaves a saved ride alone', async () => {
+  test('Discard does not delete a saved ride', async () => {
     const { app, recorder, rideId } = await createEndedApp();
     recorder.saveRide(rideId);
 

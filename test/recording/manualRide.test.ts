@@ -1,4 +1,5 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
+import { MINUTE_MS } from '../../src/device/durations';
 import type { TrackEvent } from '../../src/recording/recorder.types';
 import { splitTrack } from '../../src/rides/splitTrack';
 import {
@@ -7,7 +8,6 @@ import {
   getOnlyRide,
   getStoredPoints,
   listRides,
-  MINUTE_MS,
   START_TIME_MS,
 } from './recordingSupport';
 

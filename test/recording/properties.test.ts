@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MINUTE_MS } from '../../src/device/durations';
 import type { Fix } from '../../src/location/locationSource';
 import {
   buildFix,
@@ -7,12 +8,11 @@ import {
   getOnlyRide,
   getStoredPoints,
   measureRide,
-  MINUTE_MS,
 } from './recordingSupport';
 
 const PARAMETERS = { seed: 2027, numRuns: 20 };
 
-function occasionally<Value>(usual: Value, ...unusual: Value[]) {
+function createWeightedArbitrary<Value>(usual: Value, ...unusual: Value[]) {
   return fc.oneof(
     { weight: 6, arbitrary: fc.constant(usual) },
     { weight: 1, arbitrary: fc.constantFrom(...unusual) },
@@ -20,12 +20,12 @@ function occasionally<Value>(usual: Value, ...unusual: Value[]) {
 }
 
 const stepArbitrary = fc.record({
-  intervalSec: occasionally(1, 2, 5, 40),
+  intervalSec: createWeightedArbitrary(1, 2, 5, 40),
   speedMps: fc.integer({ min: 0, max: 12 }),
   climbM: fc.integer({ min: -1, max: 1 }),
-  jumpM: occasionally(0, 90, -300),
-  shiftM: occasionally(0, 200),
-  changes: occasionally<Partial<Fix>>(
+  jumpM: createWeightedArbitrary(0, 90, -300),
+  shiftM: createWeightedArbitrary(0, 200),
+  changes: createWeightedArbitrary<Partial<Fix>>(
     {},
     { speedMps: null },
     { speedMps: -1 },

@@ -1,10 +1,12 @@
-import { offsetCoordinate } from '../../src/geo/geometry';
+import { randomLcg, randomUniform } from 'd3-random';
+
+import { offsetCoordinate } from '../../dev/offsetCoordinate';
+import type {} from '../../src/device/durations';
 import type { Fix } from '../../src/location/locationSource';
 import { buildRideFromFixes } from '../../src/recording/buildRideFromFixes';
 import type { Pause } from '../../src/rides/ride';
 import { createTestApp, type TestApp } from '../support/createTestApp';
 
-export const MINUTE_MS = 60_000;
 export const START_TIME_MS = Date.parse('2027-06-16T08:00:00Z');
 
 const ORIGIN = { lat: 47.26, lon: 11.39 };
@@ -63,11 +65,7 @@ export function buildFixes(
 
 /** Reproducible noise from -1 to 1. */
 export function createNoise(seed: number) {
-  let state = seed;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return (2 * state) / 2_147_483_647 - 1;
-  };
+  return randomUniform.source(randomLcg(seed))(-1, 1);
 }
 
 export function measureRide(fixes: Fix[], pauses: Pause[] = [], riderWeightKg = 75) {

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '../../src/device/durations';
 import {
   createRecordingApp,
   getOnlyRide,
   getStoredPoints,
-  MINUTE_MS,
   START_TIME_MS,
 } from './recordingSupport';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime } from '../support/renderApp';
-import { openRideScreen, pressButton, startRide, travelDistance } from './rideScreenSupport';
+import { advanceTime, pressButton } from '../support/renderApp';
+import { openRideScreen, startRide, travelDistance } from './rideScreenSupport';
 
 /** Returns the labels of the views that `action` rendered again, which gives them new props. */
 async function getRenderedLabels(action) {

@@ -1,13 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 
-import { flushPromises } from '../../dev/fakes/fakeTime';
 import { createTestApp, type TestApp } from '../support/createTestApp';
-import { renderApp } from '../support/renderApp';
-
-export async function pressButton(name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-}
+import { pressButton, renderApp } from '../support/renderApp';
 
 /** Opens the Ride tab with location granted. */
 export async function openRideScreen(settings = {}) {

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { openRideScreen, pressButton, startRide, travelDistance } from './rideScreenSupport';
+import { MINUTE_MS } from '../../src/device/durations';
+import { createRecordingApp } from '../recording/recordingSupport';
+import { pressButton, renderApp } from '../support/renderApp';
+import { openRideScreen, startRide, travelDistance } from './rideScreenSupport';
 
 async function endRide(distanceM) {
   const app = await startRide();
@@ -85,4 +88,23 @@ test('the sheet waits until the Ride tab is focused', async () => {
 
   await fireEvent.press(screen.getByRole('tab', { name: 'Ride' }));
   expect(screen.getByText('Ride complete')).toBeOnTheScreen();
+});
+
+test('a launch that recovers an old ride opens its summary', async () => {
+  const { app, gps } = await createRecordingApp();
+  gps.emitFixes({ distanceM: 625, speedMps: 5 });
+  await app.relaunch(30 * MINUTE_MS);
+  await renderApp(app);
+
+  expect(screen.getByRole('heading', { name: 'Ride recovered' })).toBeOnTheScreen();
+});
+
+test('a ride records while Bluetooth is denied', async () => {
+  const app = await openRideScreen();
+  await act(async () => app.fakes.boardLink.setAccess('denied'));
+  await pressButton('Start');
+  await travelDistance(app, 1005);
+  await pressButton('End');
+
+  expect(screen.getByLabelText('Distance, 1.00 km')).toBeOnTheScreen();
 });

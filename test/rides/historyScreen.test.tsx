@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildRide } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
-import { renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 async function renderHistory(storedRides, options = {}) {
   const app = await createTestApp(options);
@@ -10,10 +10,6 @@ async function renderHistory(storedRides, options = {}) {
   await renderApp(app, '/history');
   await screen.findByRole('heading', { name: 'History' });
   return app;
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('a saved ride', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildRide, buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
@@ -14,8 +14,4 @@ export async function renderRide(
   await renderApp(app, '/rides/ride-1');
   await screen.findByRole('button', { name: 'Back' });
   return { ...app, getRide: () => app.services.rides.getRide('ride-1') };
-}
-
-export function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildRide } from '../support/buildRide';
-import { pressButton, renderRide } from './renderRide';
+import { pressButton } from '../support/renderApp';
+import { renderRide } from './renderRide';
 
 describe('editing', () => {
   async function enterName(name) {
@@ -44,6 +45,15 @@ describe('editing', () => {
     await pressButton('Save');
 
     expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('River loop');
+  });
+
+  test('asks before it drops a typed name', async () => {
+    await renderRide();
+    await enterName('River loop');
+    await pressButton('Close');
+
+    expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('River loop');
   });
 

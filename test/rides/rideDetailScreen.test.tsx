@@ -3,8 +3,8 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 
 import { buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
-import { renderApp } from '../support/renderApp';
-import { pressButton, renderRide } from './renderRide';
+import { pressButton, renderApp } from '../support/renderApp';
+import { renderRide } from './renderRide';
 
 describe('statistics', () => {
   test('are in imperial units', async () => {
@@ -21,6 +21,13 @@ describe('statistics', () => {
 
     expect(screen.getByLabelText('Duration, 12:04')).toBeOnTheScreen();
     expect(screen.getByLabelText('Moving time, 10:50')).toBeOnTheScreen();
+  });
+
+  test('include the average speed and the calories', async () => {
+    await renderRide({ avgSpeedMps: 5, kcal: 62 });
+
+    expect(screen.getByLabelText('Average, 18.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Calories, 62 kcal')).toBeOnTheScreen();
   });
 
   test('include the battery used', async () => {
@@ -82,7 +89,7 @@ describe('scrubbing', () => {
   const RIGHT_OF_CHART_X = 10_000;
 
   async function touchEndOfSpeedChart() {
-    await renderRide({ durationSec: 10 }, { points });
+    await renderRide({ durationSec: 10, maxSpeedMps: 10 }, { points });
     const gesture = createGestureController('Speed chart');
     await act(() => gesture.begin({ x: RIGHT_OF_CHART_X }));
     return gesture;

@@ -1,11 +1,11 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
+import { HOUR_MS } from '../../src/device/durations';
 import { PAGE_SIZE } from '../../src/rides/history/rideHistory';
 import { buildRide } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 
 /** A Wednesday. */
 const NOW_MS = Date.parse('2027-06-16T12:00:00Z');
-const HOUR_MS = 3_600_000;
 
 function buildRideAt(startedAt, changes = {}) {
   return buildRide({ id: startedAt, startedAtMs: Date.parse(startedAt), ...changes });

@@ -1,4 +1,4 @@
-import { offsetCoordinate } from '../../src/geo/geometry';
+import { offsetCoordinate } from '../../dev/offsetCoordinate';
 import { createThumbnailPath, getThumbnailEnd } from '../../src/rides/thumbnailPath';
 import { buildTrackPoints } from '../support/buildRide';
 

@@ -4,6 +4,7 @@ import { flushPromises } from '../../dev/fakes/fakeTime';
 import { startLaunch } from '../../src/shell/launch';
 import { createTestApp } from '../support/createTestApp';
 import { renderApp } from '../support/renderApp';
+import { createAppWithBoard, startRide, travelDistance } from '../support/rideWithBoard';
 
 describe('launch', () => {
   beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
@@ -50,4 +51,19 @@ test('marks the Ride tab while a ride is in progress', async () => {
   await act(() => app.services.recorder.startRide());
 
   expect(screen.getByHintText('A ride is in progress')).toBeOnTheScreen();
+});
+
+test('a ride keeps recording after a screen fails to render', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const BoardView = () => {
+    throw new Error('Simulated render failure');
+  };
+  const app = await createAppWithBoard();
+  await startRide(app);
+  await renderApp({ ...app, services: { ...app.services, BoardView } });
+  await act(async () => travelDistance(app, 500));
+  consoleError.mockRestore();
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(app.services.recorder.store.getState().distanceM).toBeCloseTo(500, -1);
 });

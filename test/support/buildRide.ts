@@ -1,4 +1,4 @@
-import { offsetCoordinate } from '../../src/geo/geometry';
+import { offsetCoordinate } from '../../dev/offsetCoordinate';
 import { createEmptyRide, type Ride, type TrackPoint } from '../../src/rides/ride';
 
 const START_TIME_MS = Date.parse('2027-06-15T08:00:00Z');

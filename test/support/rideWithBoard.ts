@@ -21,7 +21,7 @@ export async function startRide({ services, fakes }: TestApp) {
   fakes.locationSource.emitStationaryFixes({ durationSec: 3 });
 }
 
-export function travel({ fakes }: TestApp, distanceM: number, bearingDeg = 0) {
+export function travelDistance({ fakes }: TestApp, distanceM: number, bearingDeg = 0) {
   fakes.locationSource.emitFixes({ distanceM, speedMps: 10, bearingDeg });
 }
 

@@ -1,14 +1,10 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
+import { MINUTE_MS } from '../../src/device/durations';
+import { createLoggingApp } from '../health/healthSupport';
 import { buildRide } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
-import { saveRide, startRide, travel } from '../support/rideWithBoard';
-import {
-  buildPayload,
-  createAppWithHealth,
-  MINUTE_MS,
-  sendRide,
-  START_TIME_MS,
-} from './watchSupport';
+import { saveRide, startRide, travelDistance } from '../support/rideWithBoard';
+import { buildPayload, sendRide, START_TIME_MS } from './watchSupport';
 
 const TO_REVIEW = { state: 'ended', discardReason: 'duplicate' };
 const SAVED = { state: 'saved', discardReason: null };
@@ -33,12 +29,12 @@ async function recordOnPhone(app) {
   await app.services.location.requestAccess();
   const startedAtMs = app.fakes.time.getNowMs();
   await startRide(app);
-  travel(app, 12_000);
+  travelDistance(app, 12_000);
   return startedAtMs;
 }
 
 test('the same 20 min on phone and watch give one workout', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   const startedAtMs = await recordOnPhone(app);
   saveRide(app);
 
@@ -95,7 +91,7 @@ test('a duplicate stays under review across a relaunch and the next ride', async
 });
 
 test('a duplicate that the rider saves gets its workout', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   insertRide(app, 0, 20);
   const { id } = await importRide(app);
   app.services.recorder.saveRide(id);

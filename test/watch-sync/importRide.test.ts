@@ -1,7 +1,8 @@
 import { pairBoard } from '../../dev/pairBoard';
 import swiftPayload from '../fixtures/watch-payload.json';
+import { createLoggingApp } from '../health/healthSupport';
 import { createTestApp } from '../support/createTestApp';
-import { buildPayload, createAppWithHealth, deliverFile, sendRide } from './watchSupport';
+import { buildPayload, deliverFile, sendRide } from './watchSupport';
 
 async function importSwiftPayload(app) {
   await deliverFile(app, JSON.stringify(swiftPayload));
@@ -22,7 +23,7 @@ test('saves the payload that the Swift core encodes, with statistics from its fi
   });
 });
 
-test('does not question a short ride that the rider saved on the watch', async () => {
+test('sets no discard reason for a short ride that the rider saved on the watch', async () => {
   const ride = await importSwiftPayload(await createTestApp());
 
   expect(ride.discardReason).toBeNull();
@@ -72,7 +73,7 @@ test('ignores board readings after the end of a recovered ride', async () => {
 });
 
 test('writes one workout when health logging is on', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   const { id } = await sendRide(app);
 
   expect(app.fakes.healthSink.getWriteCount()).toBe(1);

@@ -1,5 +1,6 @@
 // The watch's Swift tests read the same files.
 
+import { HOUR_MS } from '../../src/device/durations';
 import { formatRange } from '../../src/format/measurements';
 import { getRangeM, getRatedBaseRangeM } from '../../src/range/rangeTable';
 import { buildRideFromFixes } from '../../src/recording/buildRideFromFixes';
@@ -25,7 +26,7 @@ test.each(liveDistance.tracks)('distance of $name', ({ pauses, fixes, expectedDi
     id: 'ride-1',
     startSource: 'watch',
     startedAtMs: 0,
-    endedAtMs: 3_600_000,
+    endedAtMs: HOUR_MS,
     utcOffsetMin: 0,
     riderWeightKg: 75,
     pauses: pauses.map(([startSec, endSec]) => ({

@@ -1,14 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { flushPromises } from '../../dev/fakes/fakeTime';
+import { returnToForeground } from '../../dev/returnToForeground';
+import { createLoggingApp } from '../health/healthSupport';
 import { createTestApp } from '../support/createTestApp';
-import {
-  buildPayload,
-  createAppWithHealth,
-  listRideIds,
-  resendRides,
-  sendRide,
-} from './watchSupport';
+import { buildPayload, listRideIds, resendRides, sendRide } from './watchSupport';
 
 function expectOneSyncedRide(app, rideId) {
   expect(listRideIds(app)).toEqual([rideId]);
@@ -18,14 +13,14 @@ function expectOneSyncedRide(app, rideId) {
 }
 
 test('acknowledges a ride and empties the inbox', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   const { id } = await sendRide(app);
 
   expectOneSyncedRide(app, id);
 });
 
 test('a ride that arrives twice at once is stored and written to Health once', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   app.fakes.watchLink.sendRide(buildPayload());
   const { id } = await sendRide(app);
 
@@ -34,7 +29,7 @@ test('a ride that arrives twice at once is stored and written to Health once', a
 });
 
 test('a ride resent after a lost acknowledgement is acknowledged again', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   app.fakes.watchLink.setDropsAcknowledgements(true);
   const { id } = await sendRide(app);
   app.fakes.watchLink.setDropsAcknowledgements(false);
@@ -75,13 +70,11 @@ test('does not acknowledge a ride that could not be stored', async () => {
 });
 
 test('retries a failed write on return to the foreground', async () => {
-  const app = await createAppWithHealth();
+  const app = await createLoggingApp();
   app.setIsStorageFailing(true);
   const { id } = await sendRide(app);
   app.setIsStorageFailing(false);
-  app.fakes.lifecycle.setIsForeground(false);
-  app.fakes.lifecycle.setIsForeground(true);
-  await flushPromises();
+  await returnToForeground(app);
 
   expectOneSyncedRide(app, id);
   expect(app.services.watchSync.store.getState().failure).toBeNull();
@@ -98,7 +91,7 @@ test('clearInbox deletes the files that have not been imported', async () => {
 
 describe('one ride and one workout result when the phone is killed', () => {
   test('before the file arrives', async () => {
-    const app = await createAppWithHealth();
+    const app = await createLoggingApp();
     app.fakes.watchLink.killProcess();
     const { id } = await sendRide(app);
     expect(listRideIds(app)).toEqual([]);
@@ -108,7 +101,7 @@ describe('one ride and one workout result when the phone is killed', () => {
   });
 
   test('while it reads the file', async () => {
-    const app = await createAppWithHealth();
+    const app = await createLoggingApp();
     app.fakes.watchLink.suspendCall('readInboxFile');
     const { id } = await sendRide(app);
     await app.relaunch();
@@ -117,7 +110,7 @@ describe('one ride and one workout result when the phone is killed', () => {
   });
 
   test('between the commit of the ride and its receipt', async () => {
-    const app = await createAppWithHealth();
+    const app = await createLoggingApp();
     app.database.run(sql`
       CREATE TRIGGER reject_receipt BEFORE INSERT ON watch_receipts
       BEGIN SELECT RAISE(ABORT, 'Simulated kill'); END`);
@@ -130,7 +123,7 @@ describe('one ride and one workout result when the phone is killed', () => {
   });
 
   test('before the acknowledgement', async () => {
-    const app = await createAppWithHealth();
+    const app = await createLoggingApp();
     app.fakes.watchLink.suspendCall('acknowledgeRide');
     const { id } = await sendRide(app);
     await app.relaunch();
@@ -139,7 +132,7 @@ describe('one ride and one workout result when the phone is killed', () => {
   });
 
   test('between the acknowledgement and the deletion of the file', async () => {
-    const app = await createAppWithHealth();
+    const app = await createLoggingApp();
     const payload = await sendRide(app);
     app.fakes.watchLink.killProcess();
     app.fakes.watchLink.deliverFile(JSON.stringify(payload));
@@ -149,7 +142,7 @@ describe('one ride and one workout result when the phone is killed', () => {
   });
 
   test('after the Health write and before its result is stored', async () => {
-    const app = await createAppWithHealth();
+    const app = await createLoggingApp();
     app.fakes.healthSink.setWriteDelayMs(1000);
     const { id } = await sendRide(app);
     expect(app.services.rides.getRide(id).healthStatus).toBe('pending');

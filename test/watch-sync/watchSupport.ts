@@ -1,20 +1,13 @@
 import { flushPromises } from '../../dev/fakes/fakeTime';
 import { generateWatchPayload } from '../../dev/generateWatchPayload';
+import type {} from '../../src/device/durations';
 import type { WatchPayload } from '../../src/watch-sync/watchPayload';
-import { createTestApp, type TestApp } from '../support/createTestApp';
+import type { TestApp } from '../support/createTestApp';
 
-export const MINUTE_MS = 60_000;
 export const START_TIME_MS = Date.parse('2027-06-15T08:00:00Z');
 
 export function buildPayload({ startedAtMs = START_TIME_MS, durationSec = 120 } = {}) {
   return generateWatchPayload({ startedAtMs, durationSec });
-}
-
-export async function createAppWithHealth() {
-  const app = await createTestApp();
-  await app.services.health.enableLogging();
-  await flushPromises();
-  return app;
 }
 
 export async function sendRide({ fakes }: TestApp, payload: WatchPayload = buildPayload()) {

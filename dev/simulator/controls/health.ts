@@ -1,12 +1,12 @@
 import type { DevContext } from '../../devContext';
 import type { FakeHealthAccess } from '../../fakes/fakeHealthSink';
+import { returnToForeground } from '../../returnToForeground';
 import type { ControlGroup } from '../controlGroup';
 
 /** A rider changes these in the system settings, so the app learns of it on returning. */
-function setAccess({ fakes }: DevContext, access: FakeHealthAccess): void {
-  fakes.lifecycle.setIsForeground(false);
-  fakes.healthSink.setAccess(access);
-  fakes.lifecycle.setIsForeground(true);
+function setAccess(context: DevContext, access: FakeHealthAccess): Promise<void> {
+  context.fakes.healthSink.setAccess(access);
+  return returnToForeground(context);
 }
 
 export const healthControls: ControlGroup = {

@@ -1,17 +1,15 @@
 import type { LocationAccess } from '../../../src/location/locationService.types';
 import type { DevContext } from '../../devContext';
-import { flushPromises } from '../../fakes/fakeTime';
+import { returnToForeground } from '../../returnToForeground';
 import type { ControlGroup } from '../controlGroup';
 
 /** Leaves the app, changes the access in the system settings, and returns. */
-export async function changeLocationAccess(
-  { fakes }: Pick<DevContext, 'fakes'>,
+export function changeLocationAccess(
+  context: Pick<DevContext, 'fakes'>,
   access: LocationAccess,
 ): Promise<void> {
-  fakes.lifecycle.setIsForeground(false);
-  fakes.locationSource.setAccess(access);
-  fakes.lifecycle.setIsForeground(true);
-  await flushPromises();
+  context.fakes.locationSource.setAccess(access);
+  return returnToForeground(context);
 }
 
 export const riderControls: ControlGroup[] = [

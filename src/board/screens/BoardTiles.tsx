@@ -6,6 +6,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatOdometer } from '../../format/boardValues';
 import { joinMeasurement } from '../../format/measurements';
 import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
@@ -16,7 +17,6 @@ import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import type { BoardState } from '../boardService.types';
 import { type ControlLock, getLightsLock } from '../controlRules';
-import { formatOdometer } from './formatBoardValues';
 import { useBoardState } from './useBoardState';
 
 interface TileProps extends Omit<ComponentProps<typeof Touchable>, 'children' | 'style'> {

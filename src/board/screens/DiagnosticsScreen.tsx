@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatOdometer } from '../../format/boardValues';
 import { BatteryHealthCard } from '../../range/BatteryHealthCard';
 import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
@@ -17,7 +18,6 @@ import { BoardActions } from './BoardActions';
 import { BoardNotices } from './BoardNotices';
 import { ConnectionStatus } from './ConnectionStatus';
 import { BatterySection, BoardSection } from './DiagnosticsSections';
-import { formatOdometer } from './formatBoardValues';
 import { useBoardState } from './useBoardState';
 
 function ConnectionButton(): ReactElement | null {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { formatTemperature, formatVoltage } from '../../format/boardValues';
 import { formatPercent, joinMeasurement } from '../../format/measurements';
 import { formatDate, formatTimeOfDay, getLocalDate } from '../../format/time';
 import { useServices } from '../../ServicesContext';
@@ -9,7 +10,6 @@ import { ListSection } from '../../ui/ListSection';
 import { TextEditor } from '../../ui/TextEditor';
 import { BATTERY_TYPE_LABELS, getBoardName, MODEL_LABELS } from '../boardLabels';
 import type { Board } from '../boardService.types';
-import { formatTemperature, formatVoltage } from './formatBoardValues';
 import { useBatteryDisplay } from './useBatteryDisplay';
 import { useBoardState } from './useBoardState';
 

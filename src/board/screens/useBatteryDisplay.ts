@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { RideMode } from '../../db/enums';
 import { formatRange, type Measurement } from '../../format/measurements';
-import { getRangeM } from '../../range/rangeTable';
+import { getRemainingRangeM } from '../../range/rangeTable';
 import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
 import { useBoardState } from './useBoardState';
@@ -29,8 +29,7 @@ export function useBatteryDisplay(): BatteryDisplay {
   );
 
   function formatModeRange(mode: RideMode | null): Measurement {
-    if (!estimate || !mode || values.batteryPct === null) return formatRange(null, units);
-    return formatRange(getRangeM(estimate.baseRangeM, values.batteryPct, mode), units);
+    return formatRange(getRemainingRangeM(estimate, { ...values, mode }), units);
   }
 
   return { ...values, formatModeRange };

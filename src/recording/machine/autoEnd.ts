@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '../../device/durations';
 import { isMoving } from '../../location/motion';
 import type { TrackPoint } from '../../rides/ride';
 import { isPaused } from '../pauses';
 import type { MachineRules, MachineState, RideTimeline } from './machine.types';
 import { hasMovedUntil } from './timeline';
 
-const SIGNAL_LOSS_TIMEOUT_MS = 15 * 60_000;
+const SIGNAL_LOSS_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /** The inactivity period runs from the last movement, or from a later Resume. */
 function getInactiveSinceMs({ lastMovementAtMs, pauses }: RideTimeline): number {

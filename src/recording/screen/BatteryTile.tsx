@@ -8,20 +8,20 @@ import type { BoardState } from '../../board/boardService.types';
 import type { UnitSystem } from '../../db/enums';
 import { formatPercent, formatRange, joinMeasurement } from '../../format/measurements';
 import type { RangeEstimate } from '../../range/rangeService.types';
-import { getRangeM } from '../../range/rangeTable';
+import { getRemainingRangeM } from '../../range/rangeTable';
 import { useServices } from '../../ServicesContext';
 import { useSetting } from '../../settings/useSetting';
 import { Value } from '../../ui/Statistic';
 import { Text } from '../../ui/Text';
 
 function getCaption(state: BoardState, estimate: RangeEstimate | null, units: UnitSystem): string {
-  const { board, connection, batteryPct, mode } = state;
+  const { board, connection } = state;
   if (!board) return 'No board';
   if (connection === 'lost') return 'Reconnecting';
   if (connection === 'connecting') return 'Connecting';
   if (connection !== 'connected') return 'Not connected';
-  if (batteryPct === null || mode === null || estimate === null) return 'Battery';
-  const rangeM = getRangeM(estimate.baseRangeM, batteryPct, mode);
+  const rangeM = getRemainingRangeM(estimate, state);
+  if (rangeM === null) return 'Battery';
   return `${joinMeasurement(formatRange(rangeM, units))} left`;
 }
 

@@ -9,7 +9,7 @@ import { useVisibleStore } from '../../shell/useVisibleStore';
 const TICK_COUNT = 40;
 /** 40 km/h, just above the top speed of the fastest supported board. */
 const FULL_SCALE_MPS = 11.1;
-const ANIMATION_DURATION_MS = 600;
+const SWEEP_DURATION_MS = 600;
 const TICK_INDEXES = Array.from({ length: TICK_COUNT }, (_, index) => index);
 
 function getLitTickCount(speedMps: number | null): number {
@@ -35,7 +35,7 @@ export function SpeedGauge(): ReactElement {
   const litTickCount = useVisibleStore(location.store, (state) => getLitTickCount(state.speedMps));
   const [width, setWidth] = useState(0);
   const unlitFraction = useDerivedValue(() =>
-    withTiming(1 - litTickCount / TICK_COUNT, { duration: ANIMATION_DURATION_MS }),
+    withTiming(1 - litTickCount / TICK_COUNT, { duration: SWEEP_DURATION_MS }),
   );
   const clipStyle = useAnimatedStyle(() => ({
     opacity: width > 0 ? 1 : 0,

@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
+import { getRidePath } from '../ridePath';
 import { ExportButton } from './ExportButton';
 import { MapToolbar, useMapToolbarInset } from './MapToolbar';
 import type { RideTrack } from './rideTrack';
@@ -51,7 +52,7 @@ function MissingRoute(): ReactElement {
 export function RoutePreview({ rideId, track, selection }: RoutePreviewProps): ReactElement {
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION) + PANEL_OVERLAP;
   const hasRoute = track.points.length > 0;
-  const openMap = (): void => router.navigate(`/rides/${encodeURIComponent(rideId)}/map`);
+  const openMap = (): void => router.navigate(`${getRidePath(rideId)}/map`);
 
   return (
     <View style={styles.preview}>

@@ -1,4 +1,4 @@
-import type { Pause, Ride, TrackPoint } from '../ride';
+import { capSpeeds, type Pause, type Ride, type TrackPoint } from '../ride';
 import type { RideRepository } from '../rideRepository';
 import { createChartSamples, type ChartSample } from './chartSamples';
 
@@ -10,6 +10,6 @@ export interface RideTrack {
 }
 
 export function loadRideTrack(rides: RideRepository, ride: Ride): RideTrack {
-  const points = rides.getTrackPoints(ride.id);
+  const points = capSpeeds(rides.getTrackPoints(ride.id), ride.maxSpeedMps);
   return { points, pauses: ride.pauses, samples: createChartSamples(ride, points) };
 }

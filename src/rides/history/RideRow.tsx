@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { useIsLargeText, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { getRidePath } from '../ridePath';
 import type { ListedRide } from './historyQueries';
 import { RouteThumbnail } from './RouteThumbnail';
 
@@ -44,7 +45,7 @@ export const RideRow = memo(function RideRow({ ride, dayLabel }: RideRowProps): 
   return (
     <Touchable
       label={spokenParts.join(', ')}
-      onPress={() => router.navigate(`/rides/${encodeURIComponent(ride.id)}`)}
+      onPress={() => router.navigate(getRidePath(ride.id))}
       style={[styles.row, isLargeText && styles.spacious]}
     >
       {!isLargeText && <RouteThumbnail path={ride.thumbnailPath} />}

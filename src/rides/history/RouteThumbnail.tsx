@@ -10,24 +10,21 @@ import { getThumbnailEnd, THUMBNAIL_EXTENT } from '../thumbnailPath';
 interface RouteThumbnailProps {
   /** A ride's `thumbnailPath`. */
   path: string;
-  size?: number;
 }
 
+const TILE_SIZE = 60;
 const MARGIN = 26;
 const VIEW_BOX_SIZE = THUMBNAIL_EXTENT + 2 * MARGIN;
 
-export function RouteThumbnail({ path, size = 60 }: RouteThumbnailProps): ReactElement {
+export function RouteThumbnail({ path }: RouteThumbnailProps): ReactElement {
   const { colors } = useTheme();
   const end = getThumbnailEnd(path);
   return (
-    <View
-      aria-hidden
-      style={[styles.tile, { width: size, height: size, backgroundColor: colors.surfaceRaised }]}
-    >
+    <View aria-hidden style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
       {end ? (
         <Svg
-          width={size}
-          height={size}
+          width={TILE_SIZE}
+          height={TILE_SIZE}
           viewBox={`${-MARGIN} ${-MARGIN} ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
         >
           <Path
@@ -48,5 +45,11 @@ export function RouteThumbnail({ path, size = 60 }: RouteThumbnailProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
 });

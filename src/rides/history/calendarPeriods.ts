@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../device/durations';
 import { getLocalDate } from '../../format/time';
 
 /**
@@ -9,7 +10,7 @@ export interface LocalPeriod {
   endMs: number;
 }
 
-const WEEK_MS = 7 * 24 * 3_600_000;
+const WEEK_MS = 7 * DAY_MS;
 
 export function getMonthPeriod(timeMs: number, utcOffsetMin: number): LocalPeriod {
   const date = getLocalDate(timeMs, utcOffsetMin);

@@ -1,6 +1,5 @@
+import { DAY_MS } from '../../device/durations';
 import { formatMonth, formatWeekday } from '../../format/time';
-
-const DAY_MS = 24 * 3_600_000;
 
 // `localDate` comes from getLocalDate, and `today` is the device's local date as YYYY-MM-DD.
 

@@ -2,6 +2,7 @@ import { and, between, count, desc, eq, gte, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { rides } from '../../db/schema/rides';
+import { DAY_MS } from '../../device/durations';
 import type { Ride } from '../ride';
 import type { LocalPeriod } from './calendarPeriods';
 
@@ -35,7 +36,7 @@ interface HistoryQueries {
 }
 
 /** Exceeds every UTC offset, so that a range of UTC times can bound a local period. */
-const OFFSET_MARGIN_MS = 24 * 3_600_000;
+const OFFSET_MARGIN_MS = DAY_MS;
 
 export function createHistoryQueries(database: Database): HistoryQueries {
   const isSaved = eq(rides.state, 'saved');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Ride } from '../../../rides/ride';
+import { getRidePath } from '../../../rides/ridePath';
 import { useServices } from '../../../ServicesContext';
 import { Button } from '../../../ui/Button';
 import { useTryWrite } from '../../../ui/toast';
@@ -22,7 +23,7 @@ export function SummaryActions({ ride, onConfirmDiscard }: SummaryActionsProps):
   function saveRide(): void {
     if (!tryWrite(() => recorder.saveRide(ride.id))) return;
     haptics.playHaptic('success');
-    router.navigate(`/rides/${encodeURIComponent(ride.id)}`);
+    router.navigate(getRidePath(ride.id));
   }
 
   const save = { label: 'Save ride', onPress: saveRide };

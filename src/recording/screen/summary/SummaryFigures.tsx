@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatElevation, formatLiveDistance, formatSpeed } from '../../../format/measurements';
 import { formatDuration } from '../../../format/time';
 import { SavedRouteMap } from '../../../map/SavedRouteMap';
-import type { Ride } from '../../../rides/ride';
+import { capSpeeds, type Ride } from '../../../rides/ride';
 import { useServices } from '../../../ServicesContext';
 import { useSetting } from '../../../settings/useSetting';
 import { Statistic } from '../../../ui/Statistic';
@@ -13,9 +13,12 @@ import { RADII, SPACING } from '../../../ui/tokens';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function RoutePreview({ ride }: { ride: Ride }): ReactElement | null {
+function SummaryMap({ ride }: { ride: Ride }): ReactElement | null {
   const { rides } = useServices();
-  const points = useMemo(() => rides.getTrackPoints(ride.id), [rides, ride.id]);
+  const points = useMemo(
+    () => capSpeeds(rides.getTrackPoints(ride.id), ride.maxSpeedMps),
+    [rides, ride],
+  );
   if (points.length === 0) return null;
   return (
     <View style={styles.map}>
@@ -32,7 +35,7 @@ export function SummaryFigures({ ride }: { ride: Ride }): ReactElement {
   const size = isShortScreen ? 36 : 56;
   return (
     <>
-      {!isShortScreen && !isLargeText && <RoutePreview ride={ride} />}
+      {!isShortScreen && !isLargeText && <SummaryMap ride={ride} />}
       <View style={styles.row}>
         <Statistic
           label="Distance"

@@ -11,11 +11,11 @@ jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
 async function createConnection() {
   const sqlite = await openSqliteFile();
   const prepareSync = jest.fn((source) => {
-    function execute(parameters) {
+    function executeStatement(parameters) {
       const rows = sqlite.exec(source, parameters)[0]?.values ?? [];
       return { getAllSync: () => rows };
     }
-    return { executeSync: execute, executeForRawResultSync: execute };
+    return { executeSync: executeStatement, executeForRawResultSync: executeStatement };
   });
   return { prepareSync };
 }

@@ -1,5 +1,5 @@
-import type { UnitSystem } from '../../db/enums';
-import { formatDistance, formatNumber, type Measurement } from '../../format/measurements';
+import type { UnitSystem } from '../db/enums';
+import { formatDistance, formatNumber, type Measurement } from './measurements';
 
 export function formatOdometer(odometerKm: number | null, units: UnitSystem): Measurement {
   return formatDistance(odometerKm === null ? null : odometerKm * 1000, units);

@@ -1,6 +1,6 @@
 import { createSimulatedRider } from '../../dev/simulatedRider';
 import { createTestApp } from '../support/createTestApp';
-import { generateTrack } from './mapSupport';
+import { generateTrack } from '../map/mapSupport';
 
 const points = generateTrack(3600);
 
