@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
@@ -7,6 +6,8 @@ import { createFakeApp } from '../dev/createFakeApp';
 import { toExportedRide } from '../src/transfer/exportFormat';
 import { openNodeDatabase } from './support/openNodeDatabase';
 import { replayTrack, trackSchema, type Track } from './support/replayTrack';
+import { resolveArgumentPath } from './support/resolveArgumentPath';
+import { runCommand } from './support/runCommand';
 
 const USAGE = 'Usage: npm run --silent replay -- TRACK.json [--auto-end MINUTES]';
 const autoEndSchema = z.coerce.number().int().min(1).max(15).optional();
@@ -19,9 +20,7 @@ function parseOptions(): { trackPath: string; autoEndMin: number | undefined } {
   if (!autoEndMin.success) {
     throw new Error(`--auto-end must be an integer from 1 to 15, not "${values['auto-end']}"`);
   }
-  // npm runs scripts in the project root, and INIT_CWD is the caller's directory.
-  const trackPath = path.resolve(process.env.INIT_CWD ?? '', positionals[0]);
-  return { trackPath, autoEndMin: autoEndMin.data };
+  return { trackPath: resolveArgumentPath(positionals[0]), autoEndMin: autoEndMin.data };
 }
 
 function readTrack(trackPath: string): Track {
@@ -35,7 +34,7 @@ function readTrack(trackPath: string): Track {
   }
 }
 
-async function main(): Promise<void> {
+async function printReplayedRides(): Promise<void> {
   const { trackPath, autoEndMin } = parseOptions();
   const track = readTrack(trackPath);
   const database = await openNodeDatabase();
@@ -45,7 +44,4 @@ async function main(): Promise<void> {
   console.log(JSON.stringify(rides.map(toExportedRide), null, 2));
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(printReplayedRides);

@@ -3,6 +3,8 @@ import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
 
 import { startPreview, type Preview } from './support/preview';
+import { resolveArgumentPath } from './support/resolveArgumentPath';
+import { runCommand } from './support/runCommand';
 
 interface Format {
   size: string;
@@ -54,7 +56,7 @@ async function captureScenario(page: Page, name: string, format: Format): Promis
     await waitUntilSettled(page);
     const suffix = options['font-scale'] === '1' ? '' : `.text${options['font-scale']}`;
     const fileName = `${name}.${theme}.${format.size}${suffix}.png`;
-    await page.screenshot({ path: path.join(outputDirectory, fileName) });
+    await page.screenshot({ path: path.join(resolveArgumentPath(outputDirectory), fileName) });
     console.log(fileName);
   }
 }
@@ -69,8 +71,10 @@ async function captureFormat(preview: Preview, format: Format): Promise<void> {
   // The dev server's error overlay is not part of the app.
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
 
-  const names = await page.evaluate(() => window.camberPreview.scenarioNames);
-  for (const name of names.filter((candidate) => new RegExp(options.filter).test(candidate))) {
+  const allNames = await page.evaluate(() => window.camberPreview.scenarioNames);
+  const names = allNames.filter((name) => new RegExp(options.filter).test(name));
+  if (names.length === 0) throw new Error(`--filter ${options.filter} matches no scenario`);
+  for (const name of names) {
     await captureScenario(page, name, format).catch((error: Error) => errors.push(error.message));
     for (const error of errors.splice(0).filter((text) => !EXPECTED_ERROR_PATTERN.test(text))) {
       console.error(`${name}: ${error}`);
@@ -80,23 +84,30 @@ async function captureFormat(preview: Preview, format: Format): Promise<void> {
   await page.close();
 }
 
+function selectFormats(): Format[] {
+  const formats = FORMATS.filter(({ size }) => size === (options.size ?? size))
+    .map((format) => ({
+      ...format,
+      themes: format.themes.filter((theme) => theme === (options.theme ?? theme)),
+    }))
+    .filter(({ themes }) => themes.length > 0);
+  if (formats.length > 0) return formats;
+  const choices = FORMATS.map(({ size, themes }) => `${size} (${themes.join(', ')})`);
+  throw new Error(`--size and --theme must match one of ${choices.join(', ')}`);
+}
+
 async function captureScreenshots(): Promise<void> {
   if (!outputDirectory) throw new Error(USAGE);
+  const formats = selectFormats();
   const preview = await startPreview({
     previewUrl: options['preview-url'],
     tileDirectory: options['tile-directory'],
   });
   try {
-    for (const format of FORMATS.filter(({ size }) => size === (options.size ?? size))) {
-      const themes = format.themes.filter((theme) => theme === (options.theme ?? theme));
-      if (themes.length > 0) await captureFormat(preview, { ...format, themes });
-    }
+    for (const format of formats) await captureFormat(preview, format);
   } finally {
     await preview.close();
   }
 }
 
-captureScreenshots().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(captureScreenshots);

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 
 import { startDevServer } from './devServer';
 import { startTileServer } from './tileServer';
@@ -64,12 +64,26 @@ export async function startPreview({
   tileDirectory,
 }: PreviewOptions): Promise<Preview> {
   const executablePath = findChromium();
-  const devServer = previewUrl ? { url: previewUrl, close: () => {} } : await startDevServer();
   const tileServer = await startTileServer(tileDirectory);
-  const browser = await chromium.launch({
-    executablePath,
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
-  });
+  let devServer = { url: previewUrl ?? '', close: () => {} };
+  let browser: Browser;
+
+  function closeServers(): void {
+    tileServer.close();
+    devServer.close();
+  }
+
+  try {
+    if (!previewUrl) devServer = await startDevServer();
+    browser = await chromium.launch({
+      executablePath,
+      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    });
+  } catch (error) {
+    // An open server would keep the process from exiting.
+    closeServers();
+    throw error;
+  }
 
   return {
     async openPage(parameters, { insets = {}, ...options } = {}) {
@@ -87,8 +101,7 @@ export async function startPreview({
 
     async close() {
       await browser.close();
-      tileServer.close();
-      devServer.close();
+      closeServers();
     },
   };
 }
