@@ -10,7 +10,7 @@ import {
   toLonLat,
   unwrapLongitude,
 } from './routeFeatures';
-import type { MapBounds } from './routeMap.types';
+import type { LonLat, MapBounds } from './routeMap.types';
 import { simplifyLines } from './simplifyLines';
 
 interface SavedRoute {
@@ -24,6 +24,8 @@ export const MAX_SAVED_VERTEX_COUNT = 2500;
 /** The route is divided into about this many lines, each with the colour of its mean speed. */
 const TARGET_CHUNK_COUNT = 400;
 const MIN_CHUNK_LENGTH = 2;
+/** Twice what the vertex limit leaves for a line, so the simplification still picks the corners. */
+const MAX_CHUNK_SAMPLE_COUNT = 12;
 /** About 200 m, so that a very short ride still shows its surroundings. */
 const MIN_SPAN_DEG = 0.002;
 
@@ -34,6 +36,15 @@ function splitIntoChunks(segment: TrackPoint[], chunkLength: number): TrackPoint
     chunks.push(segment.slice(index, index + chunkLength + 1));
   }
   return chunks;
+}
+
+/** Keeps both ends and evenly spaced points, which bounds the cost of simplifying a long ride. */
+function sampleChunk(chunk: TrackPoint[]): LonLat[] {
+  const stride = Math.ceil(chunk.length / MAX_CHUNK_SAMPLE_COUNT);
+  const samples: LonLat[] = [];
+  for (let index = 0; index < chunk.length - 1; index += stride)
+    samples.push(toLonLat(chunk[index]));
+  return [...samples, toLonLat(chunk[chunk.length - 1])];
 }
 
 function getMeanSpeedMps(points: TrackPoint[]): number {
@@ -61,10 +72,7 @@ export function buildSavedRoute(track: TrackPoint[], pauses: Pause[]): SavedRout
   const chunks = segments.flatMap((segment) => splitIntoChunks(segment, chunkLength));
   const speedsMps = chunks.map(getMeanSpeedMps);
   const topSpeedMps = speedsMps.reduce((top, speedMps) => Math.max(top, speedMps), 1);
-  const lines = simplifyLines(
-    chunks.map((chunk) => chunk.map(toLonLat)),
-    MAX_SAVED_VERTEX_COUNT,
-  );
+  const lines = simplifyLines(chunks.map(sampleChunk), MAX_SAVED_VERTEX_COUNT);
   // Slow lines are short, so they are drawn last, above the round caps of their neighbours.
   const speedLines = lines
     .map((line, index) => ({ line, speedRatio: speedsMps[index] / topSpeedMps }))
