@@ -12,10 +12,11 @@ import { useSetting } from '../settings/useSetting';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { useIsLargeText, useTheme } from '../ui/theme';
+import { useTheme } from '../ui/theme';
 import { useShowToast } from '../ui/toast';
 import { SPACING } from '../ui/tokens';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { useIsLargeText } from '../ui/windowSize';
 import { describeHealthStatus } from './describeHealthStatus';
 
 const ICONS = {

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
-import { useIsLargeText, useIsShortScreen, useTheme } from '../ui/theme';
+import { useTheme } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
+import { useIsLargeText, useIsShortScreen } from '../ui/windowSize';
 import type { PermissionStep } from './permissionStep';
 
 interface PermissionCardProps {

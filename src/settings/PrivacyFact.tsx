@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../ui/Text';
-import { useIsLargeText, useTheme } from '../ui/theme';
+import { useTheme } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
+import { useIsLargeText } from '../ui/windowSize';
 
 interface PrivacyFactProps {
   icon: LucideIcon;

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useHaptics } from './haptics';
 import { SwitchIndicator } from './Switch';
 import { Text, type Tone } from './Text';
-import { useIsLargeText, useTheme } from './theme';
+import { useTheme } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './windowSize';
 
 interface RowTextProps {
   title: string;

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Text, type Tone } from './Text';
-import { useIsLargeText, useTheme } from './theme';
+import { useTheme } from './theme';
 import { RADII, SPACING } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './windowSize';
 
 interface NoticeProps {
   title: string;

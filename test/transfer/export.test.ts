@@ -16,7 +16,7 @@ async function exportJson(app) {
 }
 
 describe('one ride as JSON', () => {
-  test('has the specified ride fields, with times in ISO 8601 UTC', async () => {
+  test('has the basic ride fields, with times in ISO 8601 UTC', async () => {
     const app = await createAppWithRide({ name: 'River loop', utcOffsetMin: 120 });
 
     expect((await exportJson(app)).ride).toMatchObject({
@@ -40,7 +40,7 @@ describe('one ride as JSON', () => {
     });
   });
 
-  test('has exactly the five specified keys in a point', async () => {
+  test('has exactly five keys in a point', async () => {
     const app = await createAppWithRide({}, buildTrackPoints(1));
 
     expect((await exportJson(app)).points).toEqual([

@@ -11,7 +11,7 @@ async function importRide(content) {
   };
 }
 
-test('imports a ride with only the specified fields', async () => {
+test('imports a ride with only the basic fields', async () => {
   const { ride, points } = await importRide(buildEntry());
 
   expect(ride).toMatchObject({ state: 'saved', name: 'River loop', distanceM: 5000 });

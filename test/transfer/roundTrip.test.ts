@@ -11,47 +11,47 @@ import { splitTrack } from '../../src/rides/splitTrack';
 import { createTestApp } from '../support/createTestApp';
 import { exportAllRides, exportRide, importFile } from './transferSupport';
 
-const finite = (min, max) => fc.double({ min, max, noNaN: true }).map((value) => value + 0);
+const generateNumber = (min, max) => fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 const timeMs = fc.integer({ min: Date.UTC(2014, 0), max: Date.UTC(2060, 0) });
 const batteryPct = fc.option(fc.integer({ min: 0, max: 100 }));
 // SQLite ends a text value at a NUL character.
-const text = (maxLength) =>
+const generateText = (maxLength) =>
   fc.string({ unit: 'binary', maxLength: maxLength / 2 }).filter((value) => !value.includes('\0'));
 
 const arbitraryRide = fc
   .record({
     id: fc.uuid(),
     state: fc.constantFrom('saved', 'ended'),
-    name: text(60).filter((name) => name.trim() !== ''),
-    notes: text(500),
+    name: generateText(60).filter((name) => name.trim() !== ''),
+    notes: generateText(500),
     startedAtMs: timeMs,
     utcOffsetMin: fc.integer({ min: -720, max: 840 }),
     pauses: fc.array(fc.record({ startedAtMs: timeMs, endedAtMs: fc.option(timeMs) })),
     durationSec: fc.nat(100_000),
     movingSec: fc.nat(100_000),
-    distanceM: finite(0, 1e6),
-    elevGainM: finite(0, 1e4),
-    maxSpeedMps: finite(0, 20),
-    avgSpeedMps: finite(0, 20),
-    kcal: finite(0, 1e4),
+    distanceM: generateNumber(0, 1e6),
+    elevGainM: generateNumber(0, 1e4),
+    maxSpeedMps: generateNumber(0, 20),
+    avgSpeedMps: generateNumber(0, 20),
+    kcal: generateNumber(0, 1e4),
     startSource: fc.constantFrom(...START_SOURCES),
     endReason: fc.constantFrom(null, ...END_REASONS),
     discardReason: fc.constantFrom(null, 'short', 'vehicle', 'duplicate'),
     thumbnailPath: fc.constant(''),
-    boardSerial: fc.option(text(20)),
-    batterySerial: fc.option(text(20)),
+    boardSerial: fc.option(generateText(20)),
+    batterySerial: fc.option(generateText(20)),
     batteryType: fc.constantFrom(null, ...BATTERY_TYPES),
     startBatteryPct: batteryPct,
     endBatteryPct: batteryPct,
     modeUsage: fc.array(
       fc.record({
         mode: fc.constantFrom(...RIDE_MODES),
-        distanceM: finite(0, 1e5),
-        batteryUsedPct: finite(-100, 100),
+        distanceM: generateNumber(0, 1e5),
+        batteryUsedPct: generateNumber(-100, 100),
       }),
     ),
     hasBoardMotion: fc.boolean(),
-    geoidHeightM: fc.option(finite(-110, 90)),
+    geoidHeightM: fc.option(generateNumber(-110, 90)),
     healthStatus: fc.constantFrom('off', 'synced'),
     healthWorkoutId: fc.option(fc.uuid()),
     healthOmissions: fc.subarray([...WORKOUT_PARTS]),
@@ -61,10 +61,10 @@ const arbitraryRide = fc
 const arbitraryPoints = fc.uniqueArray(
   fc.record({
     timeMs,
-    lat: finite(-90, 90),
-    lon: finite(-180, 180),
-    altM: fc.option(finite(-500, 9000)),
-    speedMps: finite(0, 20),
+    lat: generateNumber(-90, 90),
+    lon: generateNumber(-180, 180),
+    altM: fc.option(generateNumber(-500, 9000)),
+    speedMps: generateNumber(0, 20),
     accuracyM: fc.constant(5),
   }),
   { selector: (point) => point.timeMs },

@@ -1,7 +1,7 @@
 import { buildTrackPoints } from '../support/buildRide';
 import { createTestApp } from '../support/createTestApp';
 
-/** A file entry with the specification's fields and no others. */
+/** A file entry with only the basic ride fields. */
 export function buildEntry(rideChanges = {}, points = buildTrackPoints(3)) {
   return {
     ride: {

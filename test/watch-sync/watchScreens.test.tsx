@@ -23,5 +23,5 @@ test('"Try again" stores a ride whose write had failed', async () => {
   await act(flushPromises);
 
   expect(await screen.findByText('Morning ride')).toBeOnTheScreen();
-  expect(screen.queryByText('A watch ride wasn’t saved')).toBeNull();
+  expect(screen.queryByText("A watch ride wasn't saved")).toBeNull();
 });

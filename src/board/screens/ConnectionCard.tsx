@@ -8,9 +8,10 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { useIsLargeText, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsLargeText } from '../../ui/windowSize';
 import { BLUETOOTH_MESSAGES } from './bluetoothMessages';
 import { useBoardState } from './useBoardState';
 

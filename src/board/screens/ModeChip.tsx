@@ -5,9 +5,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RideMode } from '../../db/enums';
 import { useServices } from '../../ServicesContext';
 import { Text } from '../../ui/Text';
-import { useIsLargeText, useIsNarrowScreen, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/windowSize';
 import { getModeLock } from '../controlRules';
 import { useBoardState } from './useBoardState';
 

@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
-import { useIsLargeText } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/windowSize';
 
 function StartButton(): ReactElement {
   const { location, recorder } = useServices();

@@ -9,9 +9,10 @@ import { useSetting } from '../../settings/useSetting';
 import { Value } from '../../ui/Statistic';
 import { Text } from '../../ui/Text';
 import { TextEditor } from '../../ui/TextEditor';
-import { useIsLargeText, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/windowSize';
 import { MAX_NAME_LENGTH, type Ride } from '../ride';
 import { useRideCaption } from './useRideCaption';
 

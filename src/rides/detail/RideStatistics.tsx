@@ -5,8 +5,8 @@ import { formatElevation, formatEnergy, formatSpeed } from '../../format/measure
 import { formatDuration } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Statistic } from '../../ui/Statistic';
-import { useIsNarrowScreen } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowScreen } from '../../ui/windowSize';
 import type { Ride } from '../ride';
 import { BatteryStatistic } from './BatteryStatistic';
 import { getBatteryUse } from './batteryUse';

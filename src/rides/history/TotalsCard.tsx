@@ -6,8 +6,8 @@ import { getDurationParts } from '../../format/time';
 import { useSetting } from '../../settings/useSetting';
 import { Card } from '../../ui/Card';
 import { Statistic } from '../../ui/Statistic';
-import { useIsNarrowScreen } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowScreen } from '../../ui/windowSize';
 import type { HistorySnapshot } from './rideHistory';
 import { WeeklyBars } from './WeeklyBars';
 

@@ -8,8 +8,8 @@ import { capSpeeds, type Ride } from '../../../rides/ride';
 import { useServices } from '../../../ServicesContext';
 import { useSetting } from '../../../settings/useSetting';
 import { Statistic } from '../../../ui/Statistic';
-import { useIsLargeText, useIsShortScreen } from '../../../ui/theme';
 import { RADII, SPACING } from '../../../ui/tokens';
+import { useIsLargeText, useIsShortScreen } from '../../../ui/windowSize';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 

@@ -23,7 +23,7 @@ export function SummarySheet({ rideId }: { rideId: string }): ReactElement | nul
     recorder.dismissSummary();
     showToast({
       title: 'Kept for later',
-      message: 'It’s in History under “To review”.',
+      message: "It's in History under “To review”.",
       isSuccess: true,
     });
   }
@@ -33,7 +33,7 @@ export function SummarySheet({ rideId }: { rideId: string }): ReactElement | nul
     return (
       <Sheet title="Discard this ride?" onClose={cancelDiscard}>
         <Confirmation
-          message="The ride and its route will be removed. This can’t be undone."
+          message="The ride and its route will be removed. This can't be undone."
           confirmLabel="Discard ride"
           onConfirm={() => recorder.discardRide(rideId)}
           onCancel={cancelDiscard}

@@ -19,7 +19,7 @@ export function getSummaryText(ride: Ride, units: UnitSystem): SummaryText {
   if (ride.discardReason === 'short') {
     return {
       title: 'That was a short one',
-      explanation: 'This ride is so short that you probably don’t want it in your history.',
+      explanation: "This ride is so short that you probably don't want it in your history.",
     };
   }
   if (ride.endReason === 'recovery') {
@@ -31,7 +31,7 @@ export function getSummaryText(ride: Ride, units: UnitSystem): SummaryText {
   if (ride.endReason === 'inactivity') {
     return {
       title: 'Ride ended automatically',
-      explanation: 'You stopped moving for a while. The wait at the end isn’t counted.',
+      explanation: "You stopped moving for a while. The wait at the end isn't counted.",
     };
   }
   return { title: 'Ride complete', explanation: null };

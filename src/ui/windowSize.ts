@@ -1,14 +1,4 @@
-import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
-
-import { COLORS, type Colors, type ColorScheme } from './tokens';
-
-export const ColorSchemeContext = createContext<ColorScheme>('dark');
-
-export function useTheme(): { scheme: ColorScheme; colors: Colors } {
-  const scheme = use(ColorSchemeContext);
-  return { scheme, colors: COLORS[scheme] };
-}
 
 const LARGE_TEXT_SCALE = 1.3;
 
