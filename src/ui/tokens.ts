@@ -18,8 +18,8 @@ const DARK_COLORS = {
   /** Tracks and unselected marks, visible on every surface. */
   track: '#3A3E44',
   thumb: '#FFFFFF',
-  hairline: '#FFFFFF14',
-  glass: '#1A1C1FE6',
+  hairline: '#FFFFFF1F',
+  glass: '#181A1DE6',
   ripple: '#FFFFFF1F',
   scrim: '#000000A6',
 };
