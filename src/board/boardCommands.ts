@@ -1,4 +1,5 @@
 import type { Cancel, Clock } from '../device/clock';
+import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { Haptics } from '../device/system';
 import type { LocationService } from '../location/locationService.types';
 import type { BoardConnector } from './boardConnector';
@@ -30,18 +31,17 @@ export function createBoardCommands({
 }: Dependencies): Pick<BoardService, 'setMode' | 'setLights'> {
   let cancelModeCommand: Cancel | null = null;
   let cancelLightsCommand: Cancel | null = null;
-  let cancelFailureExpiry: Cancel | null = null;
+  const failureExpiry = createDeadlineSlot(clock, clearFailure);
 
   function clearFailure(): void {
-    cancelFailureExpiry?.();
+    failureExpiry.setDeadline(null);
     store.setState({ commandFailure: null });
   }
 
   function reportResult(result: CommandResult): void {
     haptics.playHaptic(RESULT_HAPTICS[result]);
     if (result === 'confirmed') return;
-    cancelFailureExpiry?.();
-    cancelFailureExpiry = clock.setDeadline(clock.getNowMs() + FAILURE_DISPLAY_MS, clearFailure);
+    failureExpiry.setDeadline(clock.getNowMs() + FAILURE_DISPLAY_MS);
     store.setState({ commandFailure: result });
   }
 

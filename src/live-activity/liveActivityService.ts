@@ -1,5 +1,6 @@
 import type { BoardService } from '../board/boardService.types';
-import type { Cancel, Clock } from '../device/clock';
+import type { Clock } from '../device/clock';
+import { createDeadlineSlot } from '../device/deadlineSlot';
 import type { AppLifecycle } from '../device/system';
 import type { LocationService } from '../location/locationService.types';
 import type { Recorder } from '../recording/recorder.types';
@@ -29,8 +30,8 @@ const WAITING_INTERVAL_MS = 30_000;
 
 export function createLiveActivityService(dependencies: Dependencies): LiveActivityService {
   const { clock, lifecycle, settings, location, board, recorder, lockScreenDisplay } = dependencies;
+  const nextUpdate = createDeadlineSlot(clock, updateDisplay);
   let shownStatus: string | null = null;
-  let cancelNextUpdate: Cancel | undefined;
   let isSending = false;
   let isUpdateDue = false;
 
@@ -67,12 +68,9 @@ export function createLiveActivityService(dependencies: Dependencies): LiveActiv
   function updateDisplay(): void {
     const inputs = getInputs();
     shownStatus = getStatus(inputs);
-    cancelNextUpdate?.();
-    if (shownStatus !== null) {
-      const isRecording = inputs.recorder.phase === 'recording';
-      const intervalMs = isRecording ? RECORDING_INTERVAL_MS : WAITING_INTERVAL_MS;
-      cancelNextUpdate = clock.setDeadline(clock.getNowMs() + intervalMs, updateDisplay);
-    }
+    const isRecording = inputs.recorder.phase === 'recording';
+    const intervalMs = isRecording ? RECORDING_INTERVAL_MS : WAITING_INTERVAL_MS;
+    nextUpdate.setDeadline(shownStatus === null ? null : clock.getNowMs() + intervalMs);
     void sendLatestContent();
   }
 
