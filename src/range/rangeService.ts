@@ -42,6 +42,7 @@ export function createRangeService({ database, clock, rides, board }: Dependenci
 
   rides.store.subscribe(refreshEstimate);
   board.store.subscribe((state, previous) => {
+    if (state.board === previous.board) return;
     if (getPackKey(state.board) !== getPackKey(previous.board)) refreshEstimate();
   });
 
